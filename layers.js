@@ -71,7 +71,8 @@ export const LAYERS = {
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
     [
       'bank-accounts',
-      'bank-statements', 'bank-files',
+      'bank-statements',
+      'bank-files',
       'audit-log',
       'reviews',
       'cost-centres',

@@ -16,7 +16,8 @@ test('finance drops a statement, sees what it paid, and deals with the rest', as
   }
   const file = await bank.send(...requests);
   const [birch, cedar, dunn] = file.transfers.map(debitOf);
-  for (const invoiceNumber of ['RENT-03', 'RENT-04', 'RENT-05']) await invoice(await delivered(), '1000', { invoiceNumber });
+  for (const invoiceNumber of ['RENT-03', 'RENT-04', 'RENT-05'])
+    await invoice(await delivered(), '1000', { invoiceNumber });
   const xml = xmlOf([
     birch,
     { ...cedar, amount: '100' },
@@ -27,7 +28,10 @@ test('finance drops a statement, sees what it paid, and deals with the rest', as
     { amount: '3100', name: 'Erika Mustermann', text: 'Salary' },
     { amount: '70', id: `${file.messageId.slice(0, -6)}ZZZZZZ-1` },
   ]);
-  const drop = (content) => page.getByLabel('Choose files').setInputFiles({ name: 'day.xml', mimeType: 'text/xml', buffer: Buffer.from(content) });
+  const drop = (content) =>
+    page
+      .getByLabel('Choose files')
+      .setInputFiles({ name: 'day.xml', mimeType: 'text/xml', buffer: Buffer.from(content) });
 
   await openConsole(page, company, finance, '/bank');
   await page.getByRole('link', { name: 'Statements' }).click();

@@ -56,9 +56,18 @@ function detailXml(detail: Detail, version: string) {
     tag('Refs', text('PmtInfId', detail.batchId), text('EndToEndId', detail.id), text('MndtId', detail.mandate)),
     !isOld && amountOf(amount, currency),
     !isOld && detail.credit !== undefined && directionOf(detail.credit),
-    tag('AmtDtls', instructed && tag('InstdAmt', amountOf(...instructed)), isOld && tag('TxAmt', amountOf(amount, currency))),
-    charges && (isOld ? tag('Chrgs', amountOf(charges)) : tag('Chrgs/Rcrd', amountOf(charges), text('ChrgInclInd', true))),
-    tag('RltdPties', text(version === '08' ? 'Cdtr/Pty/Nm' : 'Cdtr/Nm', detail.name), text('CdtrAcct/Id/IBAN', detail.iban)),
+    tag(
+      'AmtDtls',
+      instructed && tag('InstdAmt', amountOf(...instructed)),
+      isOld && tag('TxAmt', amountOf(amount, currency)),
+    ),
+    charges &&
+      (isOld ? tag('Chrgs', amountOf(charges)) : tag('Chrgs/Rcrd', amountOf(charges), text('ChrgInclInd', true))),
+    tag(
+      'RltdPties',
+      text(version === '08' ? 'Cdtr/Pty/Nm' : 'Cdtr/Nm', detail.name),
+      text('CdtrAcct/Id/IBAN', detail.iban),
+    ),
     text('RmtInf/Ustrd', detail.text),
     text('RtrInf/Rsn/Cd', detail.returned),
   );
@@ -85,12 +94,19 @@ function entryXml(entry: Entry, { day, version = '08' }: Statement) {
 
 export function camt(statement: Statement, entries: Entry[]): string {
   const { account, day, kind = '053', version = '08', id = day, page, balances = [] } = statement;
-  const header = tag('GrpHdr', text('MsgId', id), text('CreDtTm', `${day}T22:00:00+01:00`), page && tag('MsgPgntn', text('PgNb', page[0]), text('LastPgInd', page[1])));
+  const header = tag(
+    'GrpHdr',
+    text('MsgId', id),
+    text('CreDtTm', `${day}T22:00:00+01:00`),
+    page && tag('MsgPgntn', text('PgNb', page[0]), text('LastPgInd', page[1])),
+  );
   const body = tag(
     kind === '053' ? 'Stmt' : 'Ntfctn',
     text('Id', id),
     text(/^[A-Z]{2}/.test(account) ? 'Acct/Id/IBAN' : 'Acct/Id/Othr/Id', account),
-    ...balances.map((amount, index) => tag('Bal', text('Tp/CdOrPrtry/Cd', index ? 'CLBD' : 'OPBD'), amountOf(amount), directionOf(true))),
+    ...balances.map((amount, index) =>
+      tag('Bal', text('Tp/CdOrPrtry/Cd', index ? 'CLBD' : 'OPBD'), amountOf(amount), directionOf(true)),
+    ),
     entries.map((entry) => `${entryXml(entry, statement)}\n`).join(''),
   );
   const message = tag(kind === '053' ? 'BkToCstmrStmt' : 'BkToCstmrDbtCdtNtfctn', header, body);
@@ -98,7 +114,13 @@ export function camt(statement: Statement, entries: Entry[]): string {
 }
 
 /** The debit of a bank file's transfer. */
-export const debitOf = (transfer: { amount: string; endToEndId: string; holder: string; iban: string; reference: string }): Entry => ({
+export const debitOf = (transfer: {
+  amount: string;
+  endToEndId: string;
+  holder: string;
+  iban: string;
+  reference: string;
+}): Entry => ({
   amount: transfer.amount,
   id: transfer.endToEndId,
   name: transfer.holder,

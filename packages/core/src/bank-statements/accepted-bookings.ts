@@ -3,7 +3,10 @@ import type { Booking } from './bookings';
 const MARKS = ['iban', 'endToEndId', 'bankReference', 'name', 'text'] as const;
 
 /** What is kept of a booking that finance has accepted, to know it again. */
-export interface BookingMarks extends Pick<Booking, 'source' | 'account' | 'direction' | 'bookedOn' | (typeof MARKS)[number]> {
+export interface BookingMarks extends Pick<
+  Booking,
+  'source' | 'account' | 'direction' | 'bookedOn' | (typeof MARKS)[number]
+> {
   amount: number;
   currency: string;
 }

@@ -55,7 +55,10 @@ function orderedAmounts(amount: Money, direction: Direction, movements: readonly
     .flatMap((movement) => [...movement.instructed, ...movement.amount])
     .filter((stated) => stated.currency !== currency)
     .flatMap((stated) => moneyOf(stated) ?? []);
-  const apartFromCharges = charges.map((charge) => ({ currency, minor: minor + (direction === 'out' ? -charge : charge) }));
+  const apartFromCharges = charges.map((charge) => ({
+    currency,
+    minor: minor + (direction === 'out' ? -charge : charge),
+  }));
   return [amount, ...apartFromCharges, ...foreign];
 }
 
@@ -71,7 +74,9 @@ function split({ stated, amount, direction }: AccountEntry) {
   const detailCharges = total(stated.details.map((detail) => chargesOf(detail, currency)));
   const gaps = [0, chargesOf(stated, currency), detailCharges].map((gap) => (direction === 'out' ? gap : -gap));
   const addUp = (some: typeof parts) =>
-    gaps.includes(amount.minor - total(some.map((part) => part.amount.minor * (part.direction === direction ? 1 : -1))));
+    gaps.includes(
+      amount.minor - total(some.map((part) => part.amount.minor * (part.direction === direction ? 1 : -1))),
+    );
   return [parts, parts.map((part) => ({ ...part, direction }))].find(addUp);
 }
 
@@ -125,7 +130,8 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
       bankReference: (isWhole ? stated.bankReference : undefined) ?? detail?.bankReference ?? null,
       ...otherParty(detail, direction, account),
       text: shortened([...new Set(texts)].join(' ').replace(/\s+/g, ' '), LONGEST_TEXT),
-      collected: detail?.mandateId !== undefined || movements.some(({ family = '' }) => COLLECTING_FAMILIES.includes(family)),
+      collected:
+        detail?.mandateId !== undefined || movements.some(({ family = '' }) => COLLECTING_FAMILIES.includes(family)),
       reversal: isReversal ? { code: returned?.code ?? null, text: returned?.text ?? null } : null,
     };
   }

@@ -68,14 +68,25 @@ const after = (day: Day) => ({ day, from: day, to: addDays(day, RETURNS_WITHIN_D
 function ofInvoice(invoice: InvoiceToMatch): Candidate {
   const { supplier, account, outstanding: amount, issuedOn } = invoice;
   const days = { ...around(issuedOn), to: null };
-  return { record: { invoice }, direction: 'out', recorded: false, supplier, account, amount, ...days, invoices: [invoice] };
+  return {
+    record: { invoice },
+    direction: 'out',
+    recorded: false,
+    supplier,
+    account,
+    amount,
+    ...days,
+    invoices: [invoice],
+  };
 }
 
 function ofPayment(payment: PaymentToMatch): Candidate[] {
   const { supplier, account, amount, invoices, paidOn, voided } = payment;
   const common = { record: { payment }, supplier, account, amount, invoices };
   const back: Candidate = { ...common, direction: 'in', recorded: voided, ...after(paidOn) };
-  return voided || payment.fromStatement ? [back] : [back, { ...common, direction: 'out', recorded: true, ...around(paidOn) }];
+  return voided || payment.fromStatement
+    ? [back]
+    : [back, { ...common, direction: 'out', recorded: true, ...around(paidOn) }];
 }
 
 function ofTransfer(transfer: TransferToMatch): Candidate[] {

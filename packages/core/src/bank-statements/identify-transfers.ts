@@ -80,8 +80,14 @@ function wholeBatch({ batch }: Booking, inFile: readonly KnownTransfer[]): Ident
 }
 
 function otherTotal({ amount, batch }: Booking, transfers: KnownTransfer[]): Identified {
-  const about = { booked: batch.ordered[0] ?? amount, total: totalOfTransfers(transfers), file: transfers[0]?.messageId ?? '' };
-  const message = isSameAmount(about.booked, about.total) ? msg('statement.otherCount', about) : msg('statement.otherTotal', about);
+  const about = {
+    booked: batch.ordered[0] ?? amount,
+    total: totalOfTransfers(transfers),
+    file: transfers[0]?.messageId ?? '',
+  };
+  const message = isSameAmount(about.booked, about.total)
+    ? msg('statement.otherCount', about)
+    : msg('statement.otherTotal', about);
   return { transfers, asBatch: true, doubt: { code: 'other_total', message } };
 }
 
@@ -113,7 +119,10 @@ export function byFile(booking: Booking, inFile: KnownTransfer[], taken: { has: 
   const sameAmount = inFile.filter((transfer) => comeTo(ordered, [transfer]));
   const samePayee = sameAmount.filter((transfer) => transfer.iban === iban);
   const alone = direction === 'in' || iban !== null ? sameAmount : [];
-  const one = samePayee.find(({ endToEndId }) => !taken.has(endToEndId)) ?? samePayee[0] ?? (alone.length === 1 ? alone[0] : undefined);
+  const one =
+    samePayee.find(({ endToEndId }) => !taken.has(endToEndId)) ??
+    samePayee[0] ??
+    (alone.length === 1 ? alone[0] : undefined);
   if (one) return { ...oneTransfer(booking, one), asBatch: true };
   return wholeBatch(booking, inFile) ?? otherTotal(booking, inFile);
 }

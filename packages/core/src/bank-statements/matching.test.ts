@@ -14,7 +14,15 @@ let position = 0;
 function booking(minor, { id, batchId, count = null, ...fields } = {}) {
   const ordered = fields.ordered ?? [eur(minor)];
   return {
-    ...{ source: 'camt053', account: ACCOUNT, direction: 'out', booked: true, bookedOn: DAY, amount: eur(minor), ordered },
+    ...{
+      source: 'camt053',
+      account: ACCOUNT,
+      direction: 'out',
+      booked: true,
+      bookedOn: DAY,
+      amount: eur(minor),
+      ordered,
+    },
     ...{ endToEndId: null, bankReference: null, name: '', iban: null, text: '', collected: false, reversal: null },
     endToEndIds: id ? [id].flat().map((number) => `${FILE}-${number}`) : [],
     batch: { position: position++, ids: batchId ? [batchId] : [], count, ordered },
@@ -85,7 +93,10 @@ test('what is already recorded is no news, and the bank has the last word on wha
 });
 
 describe('suggestions', () => {
-  const MUELLER = { supplier: { id: 'M', name: 'Müller & Söhne GmbH' }, account: { iban: 'IBANM', holder: 'M. Holding AG' } };
+  const MUELLER = {
+    supplier: { id: 'M', name: 'Müller & Söhne GmbH' },
+    account: { iban: 'IBANM', holder: 'M. Holding AG' },
+  };
   const invoice = (number, minor, fields) => ({
     ...MUELLER,
     ...{ id: number, number, request: { id: number, number: 'PR-2031-0001' }, issuedOn: '2031-03-01' },
@@ -96,10 +107,15 @@ describe('suggestions', () => {
     invoice('R-2031/06', 500, { issuedOn: '2031-02-01' }),
     invoice('2031', 1000, { discount: { minor: 20, until: DAY } }),
   ];
-  const matchesOf = (bookings, records) => suggestMatches(bookings, { invoices, payments: [], transfers: [], ...records }, new Set());
+  const matchesOf = (bookings, records) =>
+    suggestMatches(bookings, { invoices, payments: [], transfers: [], ...records }, new Set());
   const suggested = (bookings, records) =>
     matchesOf(bookings, records).map(({ parts }) =>
-      parts.map(({ candidate: { record, recorded } }) => (recorded ? 'recorded' : (record.invoice ?? record.payment ?? record.transfer.supplier).id)).join(' + '),
+      parts
+        .map(({ candidate: { record, recorded } }) =>
+          recorded ? 'recorded' : (record.invoice ?? record.payment ?? record.transfer.supplier).id,
+        )
+        .join(' + '),
     );
 
   test.each([
@@ -107,7 +123,11 @@ describe('suggestions', () => {
     ['a number that may be a year', [booking(1000, { text: 'Salary March 2031' })], []],
     ['the name as a bank writes it', [booking(1000, { name: 'MUELLER + SOEHNE' })], ['2031']],
     ['the number in another spelling', [booking(500, { text: 'Inv R 2031-07, thanks' })], ['R-2031/07']],
-    ['the account, oldest first', [booking(500, { iban: 'IBANM' }), booking(500, { iban: 'IBANM' })], ['R-2031/06', 'R-2031/07']],
+    [
+      'the account, oldest first',
+      [booking(500, { iban: 'IBANM' }), booking(500, { iban: 'IBANM' })],
+      ['R-2031/06', 'R-2031/07'],
+    ],
     ['a discount in time', [booking(980, { iban: 'IBANM' })], ['2031']],
     ['a discount too late', [booking(980, { iban: 'IBANM', bookedOn: '2031-03-11' })], []],
     ['all that is open', [booking(2000, { iban: 'IBANM' })], ['R-2031/07 + R-2031/06 + 2031']],

@@ -87,7 +87,12 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
   const alerts: NewAlert[] = [];
   const repeated: ProvenTransfer[] = [];
 
-  function alert(kind: BankAlertKind, { bookedOn }: Booking, file: { messageId: string; fileId?: string }, amount: Money) {
+  function alert(
+    kind: BankAlertKind,
+    { bookedOn }: Booking,
+    file: { messageId: string; fileId?: string },
+    amount: Money,
+  ) {
     alerts.push({ kind, messageId: file.messageId, fileId: file.fileId ?? null, bookedOn, amount });
   }
 
@@ -126,7 +131,8 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
       const earlier = debits.get(endToEndId);
       if (booking.direction === 'in') returns.set(endToEndId, { transfer, booking });
       else if (!earlier) debits.set(endToEndId, { transfer, booking, asBatch });
-      else if (earlier.asBatch === asBatch && isFurtherEntry(earlier.booking, booking)) repeated.push({ transfer, booking });
+      else if (earlier.asBatch === asBatch && isFurtherEntry(earlier.booking, booking))
+        repeated.push({ transfer, booking });
     }
   }
 
@@ -143,7 +149,8 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
     if (transfer.status === 'cancelled' || (transfer.status === 'failed' && !isBack(transfer)))
       alert('cancelled_file', booking, transfer, transfer.amount);
 
-  const isAwaited = ({ endToEndId, status }: KnownTransfer) => status !== 'paid' && status !== 'returned' && !debits.has(endToEndId);
+  const isAwaited = ({ endToEndId, status }: KnownTransfer) =>
+    status !== 'paid' && status !== 'returned' && !debits.has(endToEndId);
   const told = doubts.filter(({ code, transfers }) => code !== 'not_booked' || transfers.some(isAwaited));
   return {
     matched,
@@ -151,7 +158,11 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
     debitedIds: [...debits.keys()],
     paid: [...debits.values()].filter(({ transfer }) => canBecome(transfer.status, 'paid') && !isBack(transfer)),
     returned: [...returns.values()].filter(({ transfer }) => canBecome(transfer.status, 'returned')),
-    doubts: [...new Map(told.map(({ code, message, fileId }) => [JSON.stringify(message), { code, message, fileId }])).values()],
+    doubts: [
+      ...new Map(
+        told.map(({ code, message, fileId }) => [JSON.stringify(message), { code, message, fileId }]),
+      ).values(),
+    ],
     alerts: sumAlerts(alerts),
   };
 }

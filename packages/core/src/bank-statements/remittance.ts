@@ -15,7 +15,8 @@ export interface RemittanceLine {
 /** A payment that was voided and entered again is the same money, unless the bank gave it back in between. */
 function wasPaidBefore({ payments, transferItems }: Purchase, payment: Payment, invoiceId: string): boolean {
   const isTransfer = ({ id }: Payment) => transferItems.some(({ paymentId }) => paymentId === id);
-  const cameBack = ({ id }: Payment) => transferItems.some(({ paymentId, status }) => paymentId === id && status === 'returned');
+  const cameBack = ({ id }: Payment) =>
+    transferItems.some(({ paymentId, status }) => paymentId === id && status === 'returned');
   return (
     !isTransfer(payment) &&
     payments.some((other) => other.voidedAt !== null && other.invoiceIds.includes(invoiceId) && !cameBack(other))
@@ -43,6 +44,10 @@ export function remittanceLines(purchase: Purchase, paymentId: string): Remittan
     const credit = purchase.invoices.find((each) => isItsDiscount(each) && each.creditsInvoiceId === invoiceId)?.amount;
     const open = openBefore.find(({ invoice }) => invoice.id === invoiceId)?.outstanding;
     if (!open) return [];
-    return { ...about, amount: { ...open, minor: open.minor + (credit?.minor ?? 0) }, discount: credit ? negate(credit) : null };
+    return {
+      ...about,
+      amount: { ...open, minor: open.minor + (credit?.minor ?? 0) },
+      discount: credit ? negate(credit) : null,
+    };
   });
 }

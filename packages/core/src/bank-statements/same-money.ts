@@ -19,7 +19,9 @@ const sharesReference = ({ stated: { bankReference } }: Entry, other: Entry) =>
 function isSameMoney(one: AccountEntry, other: AccountEntry): boolean {
   const [first, second] = [one.statement, other.statement];
   if (first.source === second.source)
-    return sharesReference(one, other) || (first.id === second.id && first.page === second.page && saysTheSame(one, other));
+    return (
+      sharesReference(one, other) || (first.id === second.id && first.page === second.page && saysTheSame(one, other))
+    );
   const [[detail], [otherDetail]] = [one.stated.details, other.stated.details];
   return (
     sharesReference(one, other) ||
@@ -31,7 +33,8 @@ function isSameMoney(one: AccountEntry, other: AccountEntry): boolean {
 function joinedDetails(earlier: AccountEntry, later: AccountEntry): StatedDetail[] {
   const [known, more] = [earlier.stated.details, later.stated.details];
   const [first, second] = [earlier.statement, later.statement];
-  if (first.source === second.source && first.page !== second.page && !saysTheSame(earlier, later)) return [...known, ...more];
+  if (first.source === second.source && first.page !== second.page && !saysTheSame(earlier, later))
+    return [...known, ...more];
   return more.length > known.length || (more.length === known.length && second.source === 'camt054') ? more : known;
 }
 
@@ -55,7 +58,8 @@ function withoutListedSums(entries: readonly AccountEntry[]): AccountEntry[] {
       }),
   );
   const isSum = ({ statement, stated, direction }: AccountEntry) =>
-    statement.source === 'camt053' && stated.details.every(({ creditorIban, debtorIban }) => !(direction === 'out' ? creditorIban : debtorIban));
+    statement.source === 'camt053' &&
+    stated.details.every(({ creditorIban, debtorIban }) => !(direction === 'out' ? creditorIban : debtorIban));
   return entries.filter((entry) => !(listed.size > 0 && isSum(entry) && listed.delete(keyOf(entry))));
 }
 

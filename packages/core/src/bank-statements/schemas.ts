@@ -18,7 +18,9 @@ const Finding = z.object({ code: z.string(), message: z.string() });
 
 const BankSuggestion = AmountSchema.extend({
   token: z.string().describe('Send it to accept the suggestion, which is stored nowhere.'),
-  direction: z.enum(['out', 'in']).describe('Money that left pays the invoices. Money that came back opens them again.'),
+  direction: z
+    .enum(['out', 'in'])
+    .describe('Money that left pays the invoices. Money that came back opens them again.'),
   bookedOn: z.string(),
   name: z.string().describe('The other party, as the statement names it.'),
   text: z.string(),
@@ -41,9 +43,19 @@ export const BankStatementResult = z.object({
     .describe('Each booked outgoing transaction, in order, and a batch by its details.'),
   paid: z.object({ invoices: z.number(), totals: z.array(AmountSchema) }).describe('What this reading marked as paid.'),
   returned: z
-    .array(AmountSchema.extend({ endToEndId: z.string(), fileId: z.string(), supplier: Named, invoices: Invoices, reason: z.string() }))
+    .array(
+      AmountSchema.extend({
+        endToEndId: z.string(),
+        fileId: z.string(),
+        supplier: Named,
+        invoices: Invoices,
+        reason: z.string(),
+      }),
+    )
     .describe('The transfers whose money came back. Their invoices are open again.'),
-  doubts: z.array(Finding.extend({ fileId: z.string() })).describe('What the statement says of a bank file and does not prove.'),
+  doubts: z
+    .array(Finding.extend({ fileId: z.string() }))
+    .describe('What the statement says of a bank file and does not prove.'),
   alerts: z.array(Finding).describe('Debits under the company’s ids that should not have been made.'),
   suggestions: z.array(BankSuggestion),
   warnings: z.array(Finding).describe('About the statement itself, such as `other_account`.'),

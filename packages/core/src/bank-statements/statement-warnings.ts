@@ -16,7 +16,10 @@ function lacksPages({ source, id, account }: StatementSummary, all: readonly Sta
 }
 
 /** `ownIbans` are the company's account and those that its bank files have paid from. */
-export function statementWarnings(statements: readonly StatementSummary[], ownIbans: readonly string[]): StatementWarning[] {
+export function statementWarnings(
+  statements: readonly StatementSummary[],
+  ownIbans: readonly string[],
+): StatementWarning[] {
   const distinct = (texts: string[]) => [...new Set(texts)].map((text) => shortened(text, 40));
   const idsOf = (some: StatementSummary[]) => distinct(some.map(({ id }) => id));
   const others = statements.filter(({ account }) => !ownIbans.some((iban) => isSameAccount(account, iban)));
@@ -35,6 +38,8 @@ export function statementWarnings(statements: readonly StatementSummary[], ownIb
       code: 'unbalanced',
       message: msg('statement.unbalanced', { id }),
     })),
-    ...(count > 0 ? [{ code: 'unreadable_entries', message: msg('statement.unreadableEntries', { count }) } as const] : []),
+    ...(count > 0
+      ? [{ code: 'unreadable_entries', message: msg('statement.unreadableEntries', { count }) } as const]
+      : []),
   ];
 }

@@ -23,15 +23,23 @@ const REASONS = ['iban', 'name', 'number'] as const;
 const TELLING_LENGTH = 5;
 
 function hitFinder(candidates: readonly Candidate[]): (booking: Booking) => Hits {
-  const index = { iban: new Map<string, Candidate[]>(), name: new Map<string, Candidate[]>(), number: new Map<string, Candidate[]>() };
+  const index = {
+    iban: new Map<string, Candidate[]>(),
+    name: new Map<string, Candidate[]>(),
+    number: new Map<string, Candidate[]>(),
+  };
   for (const candidate of candidates) {
     const { supplier, account, invoices, record } = candidate;
     const keys = recordKeys({
       ibans: account ? [account.iban] : [],
       names: [supplier.name, account?.holder ?? ''],
-      numbers: [...invoices.flatMap(({ number, request }) => [number, request.number]), 'transfer' in record ? record.transfer.reference : ''],
+      numbers: [
+        ...invoices.flatMap(({ number, request }) => [number, request.number]),
+        'transfer' in record ? record.transfer.reference : '',
+      ],
     });
-    for (const { reason, key } of keys) if (!index[reason].get(key)?.push(candidate)) index[reason].set(key, [candidate]);
+    for (const { reason, key } of keys)
+      if (!index[reason].get(key)?.push(candidate)) index[reason].set(key, [candidate]);
   }
   return (booking) => {
     const hits: Hits = new Map();
@@ -47,7 +55,11 @@ function hitFinder(candidates: readonly Candidate[]): (booking: Booking) => Hits
   };
 }
 
-function mayBe({ bookedOn, direction, collected }: Booking, { record, from, to }: Candidate, reasons: Set<MatchReason>): boolean {
+function mayBe(
+  { bookedOn, direction, collected }: Booking,
+  { record, from, to }: Candidate,
+  reasons: Set<MatchReason>,
+): boolean {
   if (collected && 'transfer' in record) return false;
   return (direction === 'out' && reasons.has('number')) || (bookedOn >= from && bookedOn <= (to ?? bookedOn));
 }
@@ -58,7 +70,11 @@ function lessDiscount({ record, amount }: Candidate, { bookedOn }: Booking): Mon
 }
 
 /** The match, if the booking is exactly these together, with or without their discounts. */
-function matchOf(booking: Booking, candidates: readonly Candidate[], reasons: Iterable<MatchReason>): Match | undefined {
+function matchOf(
+  booking: Booking,
+  candidates: readonly Candidate[],
+  reasons: Iterable<MatchReason>,
+): Match | undefined {
   const currency = candidates[0]?.amount.currency;
   if (!currency || candidates.some(({ amount }) => amount.currency !== currency)) return undefined;
   for (const amountOf of [({ amount }: Candidate) => amount, lessDiscount]) {
@@ -80,7 +96,12 @@ function matchesFor(booking: Booking, allHits: Hits): Match[] {
     .flatMap((all) => [all.filter(([, reasons]) => reasons.has('number')), all])
     .filter((group) => group.length > 1);
   return [...hits.map((hit) => [hit]), ...groups].flatMap(
-    (group) => matchOf(booking, group.map(([candidate]) => candidate), group.flatMap(([, reasons]) => [...reasons])) ?? [],
+    (group) =>
+      matchOf(
+        booking,
+        group.map(([candidate]) => candidate),
+        group.flatMap(([, reasons]) => [...reasons]),
+      ) ?? [],
   );
 }
 
@@ -96,7 +117,10 @@ function fileFinder(candidates: readonly Candidate[]): (booking: Booking) => Mat
     booking.direction === 'in' || booking.collected || booking.iban !== null || booking.name !== ''
       ? []
       : [...files.values()]
-          .filter(({ fromIban, waiting }) => isSameAccount(booking.account, fromIban) && booking.bookedOn >= (waiting[0]?.from ?? ''))
+          .filter(
+            ({ fromIban, waiting }) =>
+              isSameAccount(booking.account, fromIban) && booking.bookedOn >= (waiting[0]?.from ?? ''),
+          )
           .flatMap(({ waiting }) => matchOf(booking, waiting, []) ?? []);
 }
 
@@ -117,7 +141,9 @@ function withoutUndone(matches: Match[], bookings: readonly Booking[]): Match[] 
   const undoes = (back: Booking, debit: Booking) =>
     back.bookedOn >= debit.bookedOn &&
     back.ordered.some((amount) => isSameAmount(amount, debit.amount)) &&
-    (back.endToEndIds.length > 0 ? back.endToEndIds[0] === debit.endToEndIds[0] : back.iban !== null && back.iban === debit.iban);
+    (back.endToEndIds.length > 0
+      ? back.endToEndIds[0] === debit.endToEndIds[0]
+      : back.iban !== null && back.iban === debit.iban);
   const undone = new Set<Booking>();
   for (const { booking, parts } of matches) {
     const paysInvoice = parts.some(({ candidate }) => 'invoice' in candidate.record);
@@ -131,9 +157,14 @@ function withoutUndone(matches: Match[], bookings: readonly Booking[]): Match[] 
  * The best match for each booking that has one, in the bookings' order, and no record twice. The amount must agree, and
  * so must the account, the name or a number, since a salary can have the amount of an invoice.
  */
-export function suggestMatches(bookings: readonly Booking[], records: RecordsToMatch, debitedIds: ReadonlySet<string>): Match[] {
+export function suggestMatches(
+  bookings: readonly Booking[],
+  records: RecordsToMatch,
+  debitedIds: ReadonlySet<string>,
+): Match[] {
   const candidates = candidatesOf(records).filter(
-    ({ direction, record }) => !(direction === 'out' && 'transfer' in record && debitedIds.has(record.transfer.endToEndId)),
+    ({ direction, record }) =>
+      !(direction === 'out' && 'transfer' in record && debitedIds.has(record.transfer.endToEndId)),
   );
   const [hitsOf, filesOf] = [hitFinder(candidates), fileFinder(candidates)];
   const ranked = bookings
@@ -156,8 +187,12 @@ export function suggestMatches(bookings: readonly Booking[], records: RecordsToM
 }
 
 /** What finance should know before it accepts a match. Suppliers often collect direct debits into another account. */
-export function cautionsAbout({ direction, collected, iban }: Booking, candidates: readonly Candidate[]): BankSuggestion['cautions'] {
+export function cautionsAbout(
+  { direction, collected, iban }: Booking,
+  candidates: readonly Candidate[],
+): BankSuggestion['cautions'] {
   const isHeld = candidates.some(({ record }) => 'invoice' in record && record.invoice.held);
-  const isElsewhere = direction === 'out' && !collected && candidates.some(({ account }) => account && iban && account.iban !== iban);
+  const isElsewhere =
+    direction === 'out' && !collected && candidates.some(({ account }) => account && iban && account.iban !== iban);
   return [...(isHeld ? (['held'] as const) : []), ...(isElsewhere ? (['other_iban'] as const) : [])];
 }

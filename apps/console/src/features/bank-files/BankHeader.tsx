@@ -19,10 +19,10 @@ export function BankHeader({ shown, children }: { shown: keyof typeof TABS; chil
         {children}
       </PageHeader>
       <RestoreCheckBanner />
-      
-        <Box maw={360}>
-          <TabLinks label={t('sideBar.bank')} tabs={tabs} />
-        </Box>
+
+      <Box maw={360}>
+        <TabLinks label={t('sideBar.bank')} tabs={tabs} />
+      </Box>
     </>
   );
 }

@@ -39,14 +39,19 @@ export function BankAlertBanners() {
             )
           }
         >
-          <b>{alert.message}</b> {alert.fileId && linkTo(bankFilePath({ id: alert.fileId }), t('statementsPage.openFile'))}
+          <b>{alert.message}</b>{' '}
+          {alert.fileId && linkTo(bankFilePath({ id: alert.fileId }), t('statementsPage.openFile'))}
           {alert.alsoIn.map((file) => (
-            <div key={file.id}>{t.parts('statementsPage.alert.alsoIn', { file: linkTo(bankFilePath(file), file.messageId) })}</div>
+            <div key={file.id}>
+              {t.parts('statementsPage.alert.alsoIn', { file: linkTo(bankFilePath(file), file.messageId) })}
+            </div>
           ))}
         </Banner>
       ))}
       {open.length > shown.length && (
-        <Banner tone="red">{linkTo(STATEMENTS_PATH, t('statementsPage.alert.more', { count: open.length - shown.length }))}</Banner>
+        <Banner tone="red">
+          {linkTo(STATEMENTS_PATH, t('statementsPage.alert.more', { count: open.length - shown.length }))}
+        </Banner>
       )}
       {resolving && <ResolveAlertDrawer alert={resolving} onClose={() => setResolving(undefined)} />}
     </>

@@ -21,7 +21,14 @@ export function ResolveAlertDrawer({ alert, onClose }: { alert: BankAlert; onClo
     },
   });
   return (
-    <FormDrawer title={t('statementsPage.alert.resolve')} subtitle={alert.messageId} icon={mdiBankCheck} form={form} submitLabel={t('statementsPage.alert.resolve')} onClose={onClose}>
+    <FormDrawer
+      title={t('statementsPage.alert.resolve')}
+      subtitle={alert.messageId}
+      icon={mdiBankCheck}
+      form={form}
+      submitLabel={t('statementsPage.alert.resolve')}
+      onClose={onClose}
+    >
       <Banner>{alert.message}</Banner>
       <TextField control={form.control} name="comment" label={t('statementsPage.alert.comment')} first />
     </FormDrawer>

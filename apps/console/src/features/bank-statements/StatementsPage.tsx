@@ -25,7 +25,14 @@ function ReadStatements() {
         hint={t('statementsPage.formats')}
         accept=".xml,.zip,.c53,.c54"
         add={readStatements}
-        progress={reading ? { label: t('statementsPage.reading', { name: reading.name }), share: (done + 0.5) / (done + waiting.length) } : false}
+        progress={
+          reading
+            ? {
+                label: t('statementsPage.reading', { name: reading.name }),
+                share: (done + 0.5) / (done + waiting.length),
+              }
+            : false
+        }
       />
       {[...new Set(problems)].map((problem) => (
         <Banner key={problem} tone="red">
@@ -51,7 +58,9 @@ function EarlierAlerts() {
           { header: t('statementsPage.alert.what'), width: '60%', cell: ({ message }) => message },
           {
             header: t('statementsPage.alert.answer'),
-            cell: ({ comment, by, at }) => <TwoLines main={comment} below={`${by} · ${formatDateTime(at, timeZone)}`} />,
+            cell: ({ comment, by, at }) => (
+              <TwoLines main={comment} below={`${by} · ${formatDateTime(at, timeZone)}`} />
+            ),
           },
         ]}
       />

@@ -19,7 +19,8 @@ import { noteAccepted } from './useReadings';
 
 type OnRefused = (token: string, detail: string) => void;
 
-const suppliersOf = ({ suppliers }: BankSuggestion) => t('common.commaList', { items: firstFew(suppliers.map(({ name }) => name)) });
+const suppliersOf = ({ suppliers }: BankSuggestion) =>
+  t('common.commaList', { items: firstFew(suppliers.map(({ name }) => name)) });
 const nameOf = (suggestion: BankSuggestion) => `${suppliersOf(suggestion)}, ${formatMoney(suggestion)}`;
 
 const cautionsOf = ({ direction, cautions }: BankSuggestion) => [
@@ -44,7 +45,12 @@ function useAccept(suggestions: BankSuggestion[], onRefused: OnRefused) {
 function AcceptButton({ suggestion, onRefused }: { suggestion: BankSuggestion; onRefused: OnRefused }) {
   const { run, busy } = useAccept([suggestion], onRefused);
   return (
-    <SmallButton icon={mdiCheck} loading={busy} onClick={run} aria-label={t('statementsPage.acceptNamed', { name: nameOf(suggestion) })}>
+    <SmallButton
+      icon={mdiCheck}
+      loading={busy}
+      onClick={run}
+      aria-label={t('statementsPage.acceptNamed', { name: nameOf(suggestion) })}
+    >
       {t('statementsPage.accept')}
     </SmallButton>
   );
@@ -77,7 +83,14 @@ export function Suggestions({ suggestions }: { suggestions: BankSuggestion[] }) 
       header: t('statementsPage.onStatement'),
       width: '30%',
       cell: ({ name, text, bookedOn }) => (
-        <TwoLines main={name} below={<Text span inherit lineClamp={2} title={text}>{[formatDay(bookedOn), text].filter(Boolean).join(' · ')}</Text>} />
+        <TwoLines
+          main={name}
+          below={
+            <Text span inherit lineClamp={2} title={text}>
+              {[formatDay(bookedOn), text].filter(Boolean).join(' · ')}
+            </Text>
+          }
+        />
       ),
     },
     { header: t('bankFile.column.amount'), align: 'right', nowrap: true, cell: (row) => <b>{formatMoney(row)}</b> },
@@ -120,13 +133,23 @@ export function Suggestions({ suggestions }: { suggestions: BankSuggestion[] }) 
 
   const several = suggestions.length > 1;
   const button = (
-    <Button leftSection={<Icon path={mdiCheckAll} />} disabled={ticked.length === 0} loading={acceptTicked.busy} onClick={acceptTicked.run}>
+    <Button
+      leftSection={<Icon path={mdiCheckAll} />}
+      disabled={ticked.length === 0}
+      loading={acceptTicked.busy}
+      onClick={acceptTicked.run}
+    >
       {t('statementsPage.acceptTicked', { count: ticked.length })}
     </Button>
   );
   return (
     <Card flush title={t('statementsPage.suggestions')} aside={several && button}>
-      <Table label={t('statementsPage.suggestions')} rows={suggestions} columns={several ? [tickColumn, ...columns] : columns} rowKey={({ token }) => token} />
+      <Table
+        label={t('statementsPage.suggestions')}
+        rows={suggestions}
+        columns={several ? [tickColumn, ...columns] : columns}
+        rowKey={({ token }) => token}
+      />
     </Card>
   );
 }

@@ -56,5 +56,8 @@ export const noteAccepted = (tokens: string[]) => update(({ accepted }) => ({ ac
 
 /** The server keeps no statement. So this stays in memory for a while, in case finance opens a file and comes back. */
 export function useReadings(): Readings {
-  return useQuery<Readings>({ queryKey: KEY, queryFn: skipToken, gcTime: 30 * 60_000, structuralSharing: false }).data ?? NONE;
+  return (
+    useQuery<Readings>({ queryKey: KEY, queryFn: skipToken, gcTime: 30 * 60_000, structuralSharing: false }).data ??
+    NONE
+  );
 }

@@ -94,7 +94,18 @@ export function IncomingInvoicesPage() {
     <>
       <PageHeader title={t('incomingPage.title')} subtitle={overview && counts} />
       <UnlessReadOnly>
-        <DropZone title={t('incomingPage.drop')} hint={t('incomingPage.formats')} accept={ACCEPTED_FILES} add={add} progress={uploads.busy && { label: t('incomingPage.reading', { done: uploads.done, count: uploads.total }), share: uploads.share }} />
+        <DropZone
+          title={t('incomingPage.drop')}
+          hint={t('incomingPage.formats')}
+          accept={ACCEPTED_FILES}
+          add={add}
+          progress={
+            uploads.busy && {
+              label: t('incomingPage.reading', { done: uploads.done, count: uploads.total }),
+              share: uploads.share,
+            }
+          }
+        />
       </UnlessReadOnly>
       {uploads.total === 0 && !run && <LastStepBanner />}
       {!uploads.busy && <UploadOutcome {...uploads} {...(run && { added: 0, repeated: 0 })} />}

@@ -33,7 +33,9 @@ export function BankAccountCard({ control }: { control: SettingsControl }) {
             />
           </SimpleGrid>
         )}
-        {(iban.trim() !== '' || advises) && <CheckField control={control} name="remittanceAdvice" label={t('settingsPage.remittanceAdvice')} />}
+        {(iban.trim() !== '' || advises) && (
+          <CheckField control={control} name="remittanceAdvice" label={t('settingsPage.remittanceAdvice')} />
+        )}
       </Stack>
     </Card>
   );

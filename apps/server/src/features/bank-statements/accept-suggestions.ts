@@ -1,4 +1,15 @@
-import { notVoided, paymentDay, perform, recordDebit, refuse, shortened, type AcceptedSuggestions, type Change, type Refusal, type TransferOutcome } from '@countersign/core';
+import {
+  notVoided,
+  paymentDay,
+  perform,
+  recordDebit,
+  refuse,
+  shortened,
+  type AcceptedSuggestions,
+  type Change,
+  type Refusal,
+  type TransferOutcome,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
@@ -16,20 +27,31 @@ const changedSince = () => refuse('stale_version', { message: msg('statement.cha
 
 async function anyCalledOff(db: Database, transferIds: readonly string[]): Promise<boolean> {
   for (const ids of batchesOf(transferIds)) {
-    const calledOff = db.query.selectFrom('bankTransfers').select('endToEndId').where('endToEndId', 'in', ids).where('status', 'in', ['cancelled', 'failed']);
+    const calledOff = db.query
+      .selectFrom('bankTransfers')
+      .select('endToEndId')
+      .where('endToEndId', 'in', ids)
+      .where('status', 'in', ['cancelled', 'failed']);
     if (await calledOff.executeTakeFirst()) return true;
   }
   return false;
 }
 
 /** The step that a suggestion takes on one of its requests. A payment that is already voided needs none. */
-function stepOn(request: RequestWithActor, { marks, debits, payments }: Suggested, comment: string): Change | Refusal | undefined {
+function stepOn(
+  request: RequestWithActor,
+  { marks, debits, payments }: Suggested,
+  comment: string,
+): Change | Refusal | undefined {
   const { purchase, data } = request;
   const debit = debits.find(({ requestId }) => requestId === purchase.id);
   const reference = shortened(marks.endToEndId ?? marks.bankReference ?? '', 140).replace(/\s+/g, ' ');
   if (debit) return recordDebit(request, debit, { paidOn: paymentDay(marks.bookedOn, data.today), reference });
   const payment = notVoided(purchase.payments).find(({ id }) => payments.some((each) => each.id === id));
-  return payment && perform(request, { name: 'void_payment', itemId: payment.id, input: { comment }, version: purchase.version });
+  return (
+    payment &&
+    perform(request, { name: 'void_payment', itemId: payment.id, input: { comment }, version: purchase.version })
+  );
 }
 
 /** Gives the payments to tell suppliers of. It refuses before it has changed anything. */
@@ -37,8 +59,16 @@ async function accept(services: Services, caller: Caller, suggested: Suggested):
   const { db } = services;
   const { company } = caller;
   const { marks, alike, transferIds, debits, payments, collected, reversal } = suggested;
-  const [id, marksKey] = [digest(JSON.stringify([marks, transferIds, debits, payments])), digest(JSON.stringify(marks))];
-  const earlier = await db.query.selectFrom('acceptedBookings').select('id').where('bookedOn', '=', marks.bookedOn).where('marksKey', '=', marksKey).execute();
+  const [id, marksKey] = [
+    digest(JSON.stringify([marks, transferIds, debits, payments])),
+    digest(JSON.stringify(marks)),
+  ];
+  const earlier = await db.query
+    .selectFrom('acceptedBookings')
+    .select('id')
+    .where('bookedOn', '=', marks.bookedOn)
+    .where('marksKey', '=', marksKey)
+    .execute();
   if (earlier.some((row) => row.id === id)) return [];
   if (earlier.length >= alike) return refuse('stale_version', { message: msg('statement.alreadyAccepted') });
   if (await anyCalledOff(db, transferIds)) return changedSince();
@@ -57,7 +87,8 @@ async function accept(services: Services, caller: Caller, suggested: Suggested):
   const made: PaymentKey[] = [];
   for (const [request, step] of steps) {
     await commitChange(services, request, step);
-    if (marks.direction === 'out' && step.event.itemId) made.push({ requestSeq: request.seq, paymentId: step.event.itemId });
+    if (marks.direction === 'out' && step.event.itemId)
+      made.push({ requestSeq: request.seq, paymentId: step.event.itemId });
   }
   const paidOn = paymentDay(marks.bookedOn, company.today);
   const outcomes = transferIds.map((endToEndId): TransferOutcome =>
@@ -65,12 +96,19 @@ async function accept(services: Services, caller: Caller, suggested: Suggested):
   );
   const changed = await settleTransfers(services, caller, outcomes);
   const paymentIds = made.map(({ paymentId }) => paymentId).join(' ');
-  await db.query.insertInto('acceptedBookings').values({ ...marks, id, marksKey, paymentIds }).execute();
+  await db.query
+    .insertInto('acceptedBookings')
+    .values({ ...marks, id, marksKey, paymentIds })
+    .execute();
   return collected ? [] : [...made, ...(await paymentsOfTransfers(db, changed))];
 }
 
 /** One that is refused holds up none of the others. Accepting one again changes nothing. */
-export function acceptSuggestions(services: Services, signedIn: Caller, tokens: readonly string[]): Promise<AcceptedSuggestions> {
+export function acceptSuggestions(
+  services: Services,
+  signedIn: Caller,
+  tokens: readonly string[],
+): Promise<AcceptedSuggestions> {
   const t = translatorFor(signedIn);
   const suggestions = tokens.map((token) => openToken(services.secretKey, token));
   return writeWithBank(services, signedIn, async (caller) => {

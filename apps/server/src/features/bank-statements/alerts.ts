@@ -1,4 +1,13 @@
-import { checkAlertComment, holds, toAmount, toTimestamp, type BankAlert, type CommentInput, type NewAlert, type Person } from '@countersign/core';
+import {
+  checkAlertComment,
+  holds,
+  toAmount,
+  toTimestamp,
+  type BankAlert,
+  type CommentInput,
+  type NewAlert,
+  type Person,
+} from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
@@ -15,7 +24,10 @@ export const alertText = (t: Translator, { kind, messageId: file, bookedOn, amou
   t(`bankAlert.${kind}`, { file, bookedOn, amount });
 
 /** The files at the bank that hold an invoice which this one has paid. */
-async function filesPayingAgain(db: Database, { kind, fileId }: Pick<NewAlert, 'kind' | 'fileId'>): Promise<BankAlert['alsoIn']> {
+async function filesPayingAgain(
+  db: Database,
+  { kind, fileId }: Pick<NewAlert, 'kind' | 'fileId'>,
+): Promise<BankAlert['alsoIn']> {
   if (kind !== 'cancelled_file' || fileId === null) return [];
   return db.query
     .selectFrom('transferItems as paid')
@@ -31,7 +43,12 @@ async function filesPayingAgain(db: Database, { kind, fileId }: Pick<NewAlert, '
     .execute();
 }
 
-function alertMail(to: Person, { person, company }: Caller, url: string, alerts: (NewAlert & Pick<BankAlert, 'alsoIn'>)[]): Mail {
+function alertMail(
+  to: Person,
+  { person, company }: Caller,
+  url: string,
+  alerts: (NewAlert & Pick<BankAlert, 'alsoIn'>)[],
+): Mail {
   const t = translatorFor(to, company);
   return {
     to: { name: to.name, email: to.email },
@@ -41,7 +58,9 @@ function alertMail(to: Person, { person, company }: Caller, url: string, alerts:
     heading: t('bankAlert.heading'),
     paragraphs: alerts.flatMap((alert) => [
       alertText(t, alert),
-      ...(alert.alsoIn.length > 0 ? [t('bankAlert.alsoIn', { files: alert.alsoIn.map(({ messageId }) => messageId) })] : []),
+      ...(alert.alsoIn.length > 0
+        ? [t('bankAlert.alsoIn', { files: alert.alsoIn.map(({ messageId }) => messageId) })]
+        : []),
     ]),
     link: { label: t('bankAlert.open'), url },
     footnote: t('bankAlert.footnote', { name: person.name }),
@@ -56,12 +75,19 @@ export async function withoutKnownAlerts(db: Database, alerts: readonly NewAlert
 }
 
 /** Inside `writeWithBank`, after the statement's payments are recorded. */
-export async function raiseAlerts({ db, mailer, publicUrl }: WriteServices, caller: Caller, alerts: readonly NewAlert[]): Promise<void> {
+export async function raiseAlerts(
+  { db, mailer, publicUrl }: WriteServices,
+  caller: Caller,
+  alerts: readonly NewAlert[],
+): Promise<void> {
   if (alerts.length === 0) return;
   const raised: Parameters<typeof alertMail>[3] = [];
   for (const alert of alerts) {
     const { minor: amount, currency } = alert.amount;
-    await db.query.insertInto('bankAlerts').values({ ...alert, id: newId(), amount, currency }).execute();
+    await db.query
+      .insertInto('bankAlerts')
+      .values({ ...alert, id: newId(), amount, currency })
+      .execute();
     raised.push({ ...alert, alsoIn: await filesPayingAgain(db, alert) });
   }
   for (const to of caller.company.roleHolders.filter((holder) => holds(holder, 'finance') || holds(holder, 'admin')))
@@ -80,7 +106,8 @@ async function viewOf(db: Database, caller: Caller, row: Row<'bankAlerts'>): Pro
     ...toAmount(amount),
     message: alertText(translatorFor(caller), { ...row, amount }),
     alsoIn: resolvedAt === null ? await filesPayingAgain(db, row) : [],
-    resolved: resolvedAt === null ? null : { by: resolvedBy ?? '', at: toTimestamp(resolvedAt), comment: comment ?? '' },
+    resolved:
+      resolvedAt === null ? null : { by: resolvedBy ?? '', at: toTimestamp(resolvedAt), comment: comment ?? '' },
   };
 }
 

@@ -12,7 +12,8 @@ async function startBanking() {
   const { finance, admin, mail, services } = story;
   const shortcuts = statements(story);
   await shortcuts.bank.open();
-  const paymentsOf = async ({ id }) => (await finance.requests.get(id)).finance.payments.filter(({ voided }) => !voided);
+  const paymentsOf = async ({ id }) =>
+    (await finance.requests.get(id)).finance.payments.filter(({ voided }) => !voided);
   /** Closing the mailer sends all that waits. */
   async function mailsAbout(subject) {
     await services.mailer.close();
@@ -28,7 +29,8 @@ async function startBanking() {
 }
 
 test('a statement pays a file once, on its booking day, and money that came back stays back', async () => {
-  const { bank, read, hire, finance, services, day, passDays, paymentsOf, mailsAbout, otherSupplier, rows } = await startBanking();
+  const { bank, read, hire, finance, services, day, passDays, paymentsOf, mailsAbout, otherSupplier, rows } =
+    await startBanking();
   const requests = [await bank.payable(), await bank.payable(), await bank.payable(await otherSupplier())];
   const file = await bank.send(...requests);
   const entries = [SALARY, ...file.transfers.map(debitOf)];
@@ -40,19 +42,32 @@ test('a statement pays a file once, on its booking day, and money that came back
   const dry = await read(entries, { day: bookedOn, dryRun: true });
   expect(dry.debits).toEqual([
     { amount: '1000.00', currency: 'EUR', bookedOn, endToEndId: null, matched: false },
-    ...file.transfers.map(({ amount, endToEndId }) => ({ amount, currency: 'EUR', bookedOn, endToEndId, matched: true })),
+    ...file.transfers.map(({ amount, endToEndId }) => ({
+      amount,
+      currency: 'EUR',
+      bookedOn,
+      endToEndId,
+      matched: true,
+    })),
   ]);
   const elsewhere = await read(entries, { account: ibanOf(7) });
-  expect(elsewhere).toMatchObject({ paid: { invoices: 0 }, warnings: [{ code: 'other_account' }], doubts: [{ code: 'other_payer' }] });
+  expect(elsewhere).toMatchObject({
+    paid: { invoices: 0 },
+    warnings: [{ code: 'other_account' }],
+    doubts: [{ code: 'other_payer' }],
+  });
   expect(await rows()).toEqual(before);
 
   const both = await Promise.all([finance, colleague].map((as) => read(entries, { day: bookedOn, as })));
   expect(both.map(({ paid }) => paid.invoices).sort()).toEqual([0, 3]);
-  for (const request of requests) expect(await paymentsOf(request)).toMatchObject([{ paidOn: bookedOn, amount: '1000.00' }]);
+  for (const request of requests)
+    expect(await paymentsOf(request)).toMatchObject([{ paidOn: bookedOn, amount: '1000.00' }]);
   expect((await finance.bankFiles.get(file.id)).status).toBe('confirmed');
 
   const comingBack = [{ ...debitOf(file.transfers[1]), id: undefined, credit: true, returned: 'AC04' }];
-  expect((await read(comingBack)).returned).toMatchObject([{ supplier: { name: 'Cedar' }, reason: expect.stringContaining('the account is closed') }]);
+  expect((await read(comingBack)).returned).toMatchObject([
+    { supplier: { name: 'Cedar' }, reason: expect.stringContaining('the account is closed') },
+  ]);
   expect(await paymentsOf(requests[2])).toEqual([]);
   await bank.confirm(await bank.send(await finance.requests.get(requests[2].id)));
 
@@ -78,21 +93,39 @@ test('a cancelled file that the bank paid raises an alert, and its invoices cann
     { amount: '70', id: `${file.messageId.slice(0, -6)}ZZZZZZ-1` },
   ];
 
-  expect(await read(entries)).toMatchObject({ paid: { invoices: 2 }, alerts: [{ code: 'unknown_file' }, { code: 'cancelled_file' }] });
+  expect(await read(entries)).toMatchObject({
+    paid: { invoices: 2 },
+    alerts: [{ code: 'unknown_file' }, { code: 'cancelled_file' }],
+  });
   expect((await read(entries)).alerts).toEqual([]);
   const mails = await mailsAbout(/needs checking/);
   expect(mails.map(({ to }) => to.slice(0, 3)).sort()).toEqual(['ada', 'fay']);
   expect(mails[0].text).toContain(`The same invoices are in ${second.messageId}`);
-  expect(await outcome(bankFiles.make({ ...bank.inputFor(one), payments: [{ ...bank.inputFor(one).payments[0], version: (await now(one)).version }] }))).toBe('422 nothing_to_send');
+  expect(
+    await outcome(
+      bankFiles.make({
+        ...bank.inputFor(one),
+        payments: [{ ...bank.inputFor(one).payments[0], version: (await now(one)).version }],
+      }),
+    ),
+  ).toBe('422 nothing_to_send');
 
   const [alert] = (await bankStatements.alerts()).items;
-  expect(alert).toMatchObject({ kind: 'cancelled_file', amount: '2000.00', alsoIn: [{ id: second.id }], resolved: null });
+  expect(alert).toMatchObject({
+    kind: 'cancelled_file',
+    amount: '2000.00',
+    alsoIn: [{ id: second.id }],
+    resolved: null,
+  });
   const auditor = await hire('Audrey Auditor', ['auditor']);
   expect(await outcome(auditor.bankStatements.resolveAlert(alert.id, BECAUSE))).toBe('403 not_allowed');
   expect(await outcome(bankStatements.resolveAlert(alert.id, {}))).toMatch(/^422 .* comment$/);
   await admin.bankStatements.resolveAlert(alert.id, BECAUSE);
   await bankStatements.resolveAlert(alert.id, { comment: 'Later' });
-  expect((await auditor.bankStatements.alerts()).items).toMatchObject([{ resolved: null }, { resolved: { by: 'Ada Admin', ...BECAUSE } }]);
+  expect((await auditor.bankStatements.alerts()).items).toMatchObject([
+    { resolved: null },
+    { resolved: { by: 'Ada Admin', ...BECAUSE } },
+  ]);
   expect(await findingsIn(services)).toEqual([]);
 });
 
@@ -114,7 +147,10 @@ test('suggestions are recorded once, and an accepted debit is not suggested for 
   ]);
   const tokens = suggestions.map(({ token }) => token);
   expect(await outcome(accept([`A${tokens[0]}`]))).toBe('422 invalid tokens');
-  expect(await Promise.all([accept(tokens.slice(1)), accept(tokens.slice(1))])).toEqual([{ refused: [] }, { refused: [] }]);
+  expect(await Promise.all([accept(tokens.slice(1)), accept(tokens.slice(1))])).toEqual([
+    { refused: [] },
+    { refused: [] },
+  ]);
   expect(await paymentsOf(second)).toMatchObject([{ amount: '1000.00', paidOn: day() }]);
   expect((await finance.bankFiles.get(inDollars.id)).status).toBe('confirmed');
   expect((await read(entries)).suggestions).toMatchObject([{ invoices: [{ request: { id: first.id } }] }]);
@@ -136,7 +172,8 @@ test('each supplier gets one remittance advice for each occasion, in its languag
   const { bank, read, admin, finance, day, delivered, invoice, mailsAbout, otherSupplier } = await startBanking();
   await admin.company.update({ remittanceAdvice: true });
   const cedar = await otherSupplier({ email: 'ar@cedar.test', language: 'de' });
-  const billed = (invoiceNumber, fields) => delivered().then((request) => invoice(request, '1000', { invoiceNumber, ...fields }));
+  const billed = (invoiceNumber, fields) =>
+    delivered().then((request) => invoice(request, '1000', { invoiceNumber, ...fields }));
   const discount = { discountPercent: '2', discountUntil: day() };
   let seen = 0;
   async function advised() {
@@ -156,15 +193,28 @@ test('each supplier gets one remittance advice for each occasion, in its languag
   expect(await advised()).toMatchObject([{ text: expect.stringContaining('R-3') }]);
 
   const { payments } = bank.inputFor(await billed('R-4', discount), await billed('R-5'));
-  const run = { paidOn: day(), payments: payments.map((payment, index) => ({ ...payment, amount: index ? '1000' : '980' })) };
-  for (let round = 0; round < 2; round++) await finance.fetch('POST', '/payment-runs', run, { 'idempotency-key': 'run' });
-  expect(await advised()).toMatchObject([{ text: expect.stringMatching(/R-4 .*€980.00 after a discount of €20.00.*R-5/s) }]);
+  const run = {
+    paidOn: day(),
+    payments: payments.map((payment, index) => ({ ...payment, amount: index ? '1000' : '980' })),
+  };
+  for (let round = 0; round < 2; round++)
+    await finance.fetch('POST', '/payment-runs', run, { 'idempotency-key': 'run' });
+  expect(await advised()).toMatchObject([
+    { text: expect.stringMatching(/R-4 .*€980.00 after a discount of €20.00.*R-5/s) },
+  ]);
 
   await billed('CARD-6', { alreadyPaid: true });
   await billed('DEBIT-7', { directDebit: true });
   await billed('DEBIT-8');
   await billed('TYPED-9');
-  const { suggestions } = await read([{ amount: '1000', text: 'DEBIT-7' }, { amount: '1000', text: 'DEBIT-8', mandate: 'M' }, { amount: '1000', text: 'TYPED-9' }]);
+  const { suggestions } = await read([
+    { amount: '1000', text: 'DEBIT-7' },
+    { amount: '1000', text: 'DEBIT-8', mandate: 'M' },
+    { amount: '1000', text: 'TYPED-9' },
+  ]);
   expect(await finance.bankStatements.accept(suggestions.map(({ token }) => token))).toEqual({ refused: [] });
-  expect([suggestions.length, await advised()]).toMatchObject([3, [{ text: expect.stringMatching(/this invoice from.*TYPED-9/s) }]]);
+  expect([suggestions.length, await advised()]).toMatchObject([
+    3,
+    [{ text: expect.stringMatching(/this invoice from.*TYPED-9/s) }],
+  ]);
 });

@@ -33,7 +33,13 @@ const DETAIL: PathTable<StatedDetail> = {
   creditorIban: 'RltdPties/CdtrAcct/Id/IBAN',
   debtor: nameOf('Dbtr'),
   debtorIban: 'RltdPties/DbtrAcct/Id/IBAN',
-  texts: textsAt('RmtInf/Ustrd', 'RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Strd/RfrdDocInf/Nb', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf'),
+  texts: textsAt(
+    'RmtInf/Ustrd',
+    'RmtInf/Strd/CdtrRefInf/Ref',
+    'RmtInf/Strd/RfrdDocInf/Nb',
+    'RmtInf/Strd/AddtlRmtInf',
+    'AddtlTxInf',
+  ),
   returns: { each: 'RtrInf', fields: { code: ['Rsn/Cd', 'Rsn/Prtry'], text: 'AddtlInf' } },
 };
 

@@ -20,7 +20,11 @@ export const { findMatches } = queryJobs({
     const days = daysToSearch(bookings);
     if (!days) return { recorded: [], suggested: [] };
     const { accepted, records } = await db.snapshot(async () => {
-      const rows = await db.query.selectFrom('acceptedBookings').selectAll().where((eb) => eb.between('bookedOn', days.from, days.to)).execute();
+      const rows = await db.query
+        .selectFrom('acceptedBookings')
+        .selectAll()
+        .where((eb) => eb.between('bookedOn', days.from, days.to))
+        .execute();
       const transfers = await knownTransfers(db, [], days);
       return {
         accepted: acceptedAmong(bookings, rows),
@@ -33,12 +37,17 @@ export const { findMatches } = queryJobs({
     });
 
     const matches = new Map(
-      suggestMatches(bookings.filter((booking) => !accepted.has(booking)), records, new Set(debitedIds)).map(({ booking, ...match }) => [booking, match]),
+      suggestMatches(
+        bookings.filter((booking) => !accepted.has(booking)),
+        records,
+        new Set(debitedIds),
+      ).map(({ booking, ...match }) => [booking, match]),
     );
     const found: FoundMatches = { recorded: [], suggested: [] };
     for (const [index, booking] of bookings.entries()) {
       const match = matches.get(booking);
-      if (accepted.has(booking) || match?.parts.every(({ candidate }) => candidate.recorded)) found.recorded.push(index);
+      if (accepted.has(booking) || match?.parts.every(({ candidate }) => candidate.recorded))
+        found.recorded.push(index);
       else if (match) found.suggested.push({ ...match, index });
     }
     return found;

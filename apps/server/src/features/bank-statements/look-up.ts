@@ -1,4 +1,11 @@
-import type { Day, InvoiceToMatch, KnownTransfer, NamedInvoice, PaymentToMatch, TransferToMatch } from '@countersign/core';
+import type {
+  Day,
+  InvoiceToMatch,
+  KnownTransfer,
+  NamedInvoice,
+  PaymentToMatch,
+  TransferToMatch,
+} from '@countersign/core';
 import { confirmedAccounts } from '../../company/bank-accounts';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
@@ -9,33 +16,71 @@ export interface Days {
   to: Day;
 }
 
-const INVOICE_COLUMNS = ['invoices.id', 'invoices.number', 'requests.id as requestId', 'requests.number as requestNumber'] as const;
+const INVOICE_COLUMNS = [
+  'invoices.id',
+  'invoices.number',
+  'requests.id as requestId',
+  'requests.number as requestNumber',
+] as const;
 
-const toNamed = ({ id, number, requestId, requestNumber }: Record<'id' | 'number' | 'requestId' | 'requestNumber', string>): NamedInvoice => ({
+const toNamed = ({
+  id,
+  number,
+  requestId,
+  requestNumber,
+}: Record<'id' | 'number' | 'requestId' | 'requestNumber', string>): NamedInvoice => ({
   id,
   number,
   request: { id: requestId, number: requestNumber },
 });
 
 /** All transfers of the files with these ids. With `days`, also of those that are open or were to be paid then. */
-export async function knownTransfers(db: Database, messageIds: Iterable<string>, days?: Days): Promise<KnownTransfer[]> {
+export async function knownTransfers(
+  db: Database,
+  messageIds: Iterable<string>,
+  days?: Days,
+): Promise<KnownTransfer[]> {
   const selectFiles = db.query.selectFrom('bankFiles').select(['id', 'messageId', 'iban', 'executeOn']);
   const found = days
-    ? await selectFiles.where((eb) => eb('status', '=', 'open').or(eb.between('executeOn', days.from, days.to))).execute()
+    ? await selectFiles
+        .where((eb) => eb('status', '=', 'open').or(eb.between('executeOn', days.from, days.to)))
+        .execute()
     : [];
-  for (const ids of batchesOf(new Set(messageIds))) found.push(...(await selectFiles.where('messageId', 'in', ids).execute()));
+  for (const ids of batchesOf(new Set(messageIds)))
+    found.push(...(await selectFiles.where('messageId', 'in', ids).execute()));
 
   const transfers: KnownTransfer[] = [];
   for (const [fileId, [{ messageId, iban: fromIban, executeOn }]] of groupBy(found, ({ id }) => id)) {
     const rows = await db.query
       .selectFrom('bankTransfers')
       .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-      .select(['endToEndId', 'supplierId', 'name', 'holder', 'iban', 'amount', 'currency', 'reference', 'byHand', 'status', 'paidOn'])
+      .select([
+        'endToEndId',
+        'supplierId',
+        'name',
+        'holder',
+        'iban',
+        'amount',
+        'currency',
+        'reference',
+        'byHand',
+        'status',
+        'paidOn',
+      ])
       .where('fileId', '=', fileId)
       .orderBy('position')
       .execute();
     for (const { supplierId, name, amount, currency, byHand, ...row } of rows)
-      transfers.push({ ...row, fileId, messageId, fromIban, executeOn, supplier: { id: supplierId, name }, amount: { minor: amount, currency }, byHand: byHand !== null });
+      transfers.push({
+        ...row,
+        fileId,
+        messageId,
+        fromIban,
+        executeOn,
+        supplier: { id: supplierId, name },
+        amount: { minor: amount, currency },
+        byHand: byHand !== null,
+      });
   }
   return transfers;
 }
@@ -58,14 +103,20 @@ export async function withInvoices(db: Database, transfers: readonly KnownTransf
         .execute()),
     );
   const byTransfer = groupBy(items, ({ endToEndId }) => endToEndId);
-  return transfers.map((transfer) => ({ ...transfer, invoices: byTransfer.get(transfer.endToEndId)?.map(toNamed) ?? [] }));
+  return transfers.map((transfer) => ({
+    ...transfer,
+    invoices: byTransfer.get(transfer.endToEndId)?.map(toNamed) ?? [],
+  }));
 }
 
 async function supplierFinder(db: Database, rows: readonly { supplierId: string }[]) {
   const accounts = new Map<string, { iban: string; holder: string }>();
   for (const ids of batchesOf(new Set(rows.map(({ supplierId }) => supplierId))))
     for (const [id, { iban, holder }] of await confirmedAccounts(db, ids)) accounts.set(id, { iban, holder });
-  return ({ supplierId: id, name }: { supplierId: string; name: string }) => ({ supplier: { id, name }, account: accounts.get(id) ?? null });
+  return ({ supplierId: id, name }: { supplierId: string; name: string }) => ({
+    supplier: { id, name },
+    account: accounts.get(id) ?? null,
+  });
 }
 
 /** The open invoices that are in no bank file. */
@@ -98,7 +149,11 @@ export async function invoicesToMatch(db: Database): Promise<InvoiceToMatch[]> {
 }
 
 /** The payments of these days that no bank file made. */
-export async function paymentsToMatch(db: Database, { from, to }: Days, fromStatements: ReadonlySet<string>): Promise<PaymentToMatch[]> {
+export async function paymentsToMatch(
+  db: Database,
+  { from, to }: Days,
+  fromStatements: ReadonlySet<string>,
+): Promise<PaymentToMatch[]> {
   const rows = await db.query
     .selectFrom('payments')
     .crossJoin('paymentInvoices as named')
@@ -114,10 +169,11 @@ export async function paymentsToMatch(db: Database, { from, to }: Days, fromStat
     .select([...INVOICE_COLUMNS, 'suppliers.id as supplierId', 'suppliers.name', 'totalCurrency as currency'])
     .select(['payments.id as paymentId', 'paidOn', 'payments.amount', 'payments.voidedAt'])
     .where((eb) => eb.between('paidOn', from, to))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('transferItems as items')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('transferItems as items')
             .select('items.position')
             .whereRef('items.requestSeq', '=', 'payments.requestSeq')
             .whereRef('items.paymentId', '=', 'payments.id'),

@@ -1,4 +1,11 @@
-import { bookingsIn, statementsIn, type Booking, type StatedFile, type Statement, type StatementSummary } from '@countersign/core';
+import {
+  bookingsIn,
+  statementsIn,
+  type Booking,
+  type StatedFile,
+  type Statement,
+  type StatementSummary,
+} from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { msg } from '../../platform/messages';
 import type { NamedFile } from '../invoice-reading/documents';
@@ -25,12 +32,12 @@ const tooMuch = () => msg('statementFile.tooMuch');
 const RULES: XmlRules = {
   maxRecords: 10 * MOST_TRANSACTIONS,
   problems: {
-  damaged: (line) => msg('statementFile.damaged', { line }),
-  encoding: (encoding) => msg('statementFile.encoding', { encoding }),
-  doctype: () => msg('statementFile.doctype'),
-  tooDeep: () => msg('statementFile.noStatement'),
-  tooManyEntries: tooMuch,
-},
+    damaged: (line) => msg('statementFile.damaged', { line }),
+    encoding: (encoding) => msg('statementFile.encoding', { encoding }),
+    doctype: () => msg('statementFile.doctype'),
+    tooDeep: () => msg('statementFile.noStatement'),
+    tooManyEntries: tooMuch,
+  },
 };
 
 function readXml(bytes: Buffer): Statement[] {
@@ -44,7 +51,9 @@ function readXml(bytes: Buffer): Statement[] {
 
 /** Throws `Unreadable` unless it finds a statement. */
 export async function readStatements(file: NamedFile): Promise<ReadStatements> {
-  const files = isZip(file) ? await filesInZip(file.bytes) : [{ name: file.name, unpack: () => Promise.resolve(file.bytes) }];
+  const files = isZip(file)
+    ? await filesInZip(file.bytes)
+    : [{ name: file.name, unpack: () => Promise.resolve(file.bytes) }];
   const statements: Statement[] = [];
   const leftOut: ReadStatements['leftOut'] = [];
   let transactions = 0;
@@ -60,5 +69,9 @@ export async function readStatements(file: NamedFile): Promise<ReadStatements> {
     if (transactions > MOST_TRANSACTIONS) throw new Unreadable(tooMuch());
   }
   if (statements.length === 0) throw new Unreadable(leftOut[0]?.problem ?? msg('statementFile.noStatement'));
-  return { statements: statements.map((each) => ({ ...each, entries: undefined })), bookings: bookingsIn(statements), leftOut };
+  return {
+    statements: statements.map((each) => ({ ...each, entries: undefined })),
+    bookings: bookingsIn(statements),
+    leftOut,
+  };
 }

@@ -18,22 +18,40 @@ async function warningsAbout(db: Database, caller: Caller, { statements, leftOut
   const ownIbans = [caller.company, ...paidFrom].flatMap(({ iban }) => iban ?? []);
   return [
     ...statementWarnings(statements, ownIbans).map(({ code, message }) => ({ code, message: t(message) })),
-    ...leftOut.map(({ name, problem }) => ({ code: 'unreadable_file', message: t('statementFile.leftOut', { name, problem: t(problem) }) })),
+    ...leftOut.map(({ name, problem }) => ({
+      code: 'unreadable_file',
+      message: t('statementFile.leftOut', { name, problem: t(problem) }),
+    })),
   ];
 }
 
 /** Records all that a statement proves, and then looks for what its other bookings may be. */
-export async function recordStatement(services: Services, caller: Caller, read: ReadStatements, dryRun = false): Promise<BankStatementResult> {
+export async function recordStatement(
+  services: Services,
+  caller: Caller,
+  read: ReadStatements,
+  dryRun = false,
+): Promise<BankStatementResult> {
   const { db, workers, secretKey } = services;
   const { bookings } = read;
   const t = translatorFor(caller);
   const news = await recordTransfers(services, caller, bookings, dryRun);
-  const paid = await withInvoices(db, news.paid.map(({ transfer }) => transfer));
+  const paid = await withInvoices(
+    db,
+    news.paid.map(({ transfer }) => transfer),
+  );
 
-  const others = bookings.filter((booking) => booking.booked && !news.matched.has(booking) && !news.doubted.has(booking));
-  const found = others.length > 0 ? await workers.run(findMatches, { bookings: others, debitedIds: news.debitedIds }) : { recorded: [], suggested: [] };
+  const others = bookings.filter(
+    (booking) => booking.booked && !news.matched.has(booking) && !news.doubted.has(booking),
+  );
+  const found =
+    others.length > 0
+      ? await workers.run(findMatches, { bookings: others, debitedIds: news.debitedIds })
+      : { recorded: [], suggested: [] };
   const recorded = new Set(found.recorded.map((index) => others[index]));
-  const matches = found.suggested.flatMap(({ index, ...match }) => (others[index] ? { ...match, booking: others[index] } : []));
+  const matches = found.suggested.flatMap(({ index, ...match }) =>
+    others[index] ? { ...match, booking: others[index] } : [],
+  );
   return {
     debits: bookings
       .filter(({ booked, direction }) => booked && direction === 'out')
@@ -43,7 +61,10 @@ export async function recordStatement(services: Services, caller: Caller, read: 
         endToEndId: booking.endToEndId,
         matched: news.matched.has(booking) || recorded.has(booking),
       })),
-    paid: { invoices: sumBy(paid, ({ invoices }) => invoices.length), totals: totalsPerCurrency(paid.map(({ amount }) => amount)) },
+    paid: {
+      invoices: sumBy(paid, ({ invoices }) => invoices.length),
+      totals: totalsPerCurrency(paid.map(({ amount }) => amount)),
+    },
     returned: news.returned.map((each) => ({ ...each, reason: returnReason(t, each) })),
     doubts: news.doubts.map((doubt) => ({ ...doubt, message: t(doubt.message) })),
     alerts: news.alerts.map((alert) => ({ code: alert.kind, message: alertText(t, alert) })),

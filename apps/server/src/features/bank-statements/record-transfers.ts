@@ -1,5 +1,16 @@
 import { setImmediate as otherCalls } from 'node:timers/promises';
-import { daysToSearch, isReturn, ownIdFinder, paymentDay, provePayments, toAmount, type Booking, type Proof, type ProvenTransfer, type TransferOutcome } from '@countersign/core';
+import {
+  daysToSearch,
+  isReturn,
+  ownIdFinder,
+  paymentDay,
+  provePayments,
+  toAmount,
+  type Booking,
+  type Proof,
+  type ProvenTransfer,
+  type TransferOutcome,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
@@ -23,19 +34,24 @@ async function newsIn(db: Database, ours: readonly Booking[], prefix: string): P
   const idsOf = ownIdFinder(prefix);
   const messageIds = ours.flatMap((booking) => idsOf(booking).messageIds);
   const proof = provePayments(ours, await knownTransfers(db, messageIds, daysToSearch(ours.filter(isReturn))), prefix);
-  const cameBack = await withInvoices(db, proof.returned.map(({ transfer }) => transfer));
+  const cameBack = await withInvoices(
+    db,
+    proof.returned.map(({ transfer }) => transfer),
+  );
   return {
     ...proof,
     alerts: await withoutKnownAlerts(db, proof.alerts),
-    returned: proof.returned.map(({ transfer: { endToEndId, fileId, supplier, amount }, booking: { bookedOn, reversal } }, index) => ({
-      endToEndId,
-      fileId,
-      supplier,
-      ...toAmount(amount),
-      invoices: cameBack[index]?.invoices ?? [],
-      bookedOn,
-      reversal,
-    })),
+    returned: proof.returned.map(
+      ({ transfer: { endToEndId, fileId, supplier, amount }, booking: { bookedOn, reversal } }, index) => ({
+        endToEndId,
+        fileId,
+        supplier,
+        ...toAmount(amount),
+        invoices: cameBack[index]?.invoices ?? [],
+        bookedOn,
+        reversal,
+      }),
+    ),
   };
 }
 
@@ -54,8 +70,16 @@ async function recordSome(services: Services, caller: Caller, news: News): Promi
   const paid = nextToPay(news);
   // Returns come first, so that the payments are not judged as if that money were still gone.
   const changed = await settleTransfers(services, caller, [
-    ...news.returned.map((each): TransferOutcome => ({ endToEndId: each.endToEndId, status: 'returned', comment: returnReason(translatorFor(company), each) })),
-    ...paid.map(({ transfer, booking }): TransferOutcome => ({ endToEndId: transfer.endToEndId, status: 'paid', paidOn: paymentDay(booking.bookedOn, company.today) })),
+    ...news.returned.map((each): TransferOutcome => ({
+      endToEndId: each.endToEndId,
+      status: 'returned',
+      comment: returnReason(translatorFor(company), each),
+    })),
+    ...paid.map(({ transfer, booking }): TransferOutcome => ({
+      endToEndId: transfer.endToEndId,
+      status: 'paid',
+      paidOn: paymentDay(booking.bookedOn, company.today),
+    })),
   ]);
   await raiseAlerts(services, caller, news.alerts);
   tellOfReturns(services, caller, news.returned);
@@ -64,7 +88,12 @@ async function recordSome(services: Services, caller: Caller, news: News): Promi
 }
 
 /** Each transaction works out afresh what is left to do, so others may confirm, cancel or read the same file in between. */
-export async function recordTransfers(services: Services, signedIn: Caller, bookings: readonly Booking[], dryRun: boolean): Promise<News> {
+export async function recordTransfers(
+  services: Services,
+  signedIn: Caller,
+  bookings: readonly Booking[],
+  dryRun: boolean,
+): Promise<News> {
   const { db } = services;
   const prefix = await ownIdPrefix(db);
   const idsOf = ownIdFinder(prefix);

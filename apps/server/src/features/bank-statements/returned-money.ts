@@ -41,7 +41,11 @@ function returnMail(to: Person, { person, company }: Caller, url: string, return
   };
 }
 
-export function tellOfReturns({ db, mailer, publicUrl }: WriteServices, caller: Caller, returned: readonly ReturnedTransfer[]): void {
+export function tellOfReturns(
+  { db, mailer, publicUrl }: WriteServices,
+  caller: Caller,
+  returned: readonly ReturnedTransfer[],
+): void {
   if (returned.length === 0) return;
   for (const to of caller.company.roleHolders.filter((holder) => holds(holder, 'finance')))
     db.afterCommit(() => mailer?.send(returnMail(to, caller, `${publicUrl}/console/invoices`, returned)));

@@ -29,7 +29,10 @@ export function bankStatementRoutes(app: Http, services: Services): void {
 
   app.post(
     '/bank-statements',
-    { onRequest: only(core.checkMayUseBank), schema: { querystring: core.BankStatementQuery, response: { 200: core.BankStatementResult } } },
+    {
+      onRequest: only(core.checkMayUseBank),
+      schema: { querystring: core.BankStatementQuery, response: { 200: core.BankStatementResult } },
+    },
     (request) =>
       withinLimit(request, core.MAX_FILE_BYTES, async () => {
         const workers = forCall(services.workers, request.call);
@@ -40,7 +43,10 @@ export function bankStatementRoutes(app: Http, services: Services): void {
 
   app.post(
     '/bank-statements/accept',
-    { onRequest: only(core.checkMayUseBank), schema: { body: core.AcceptSuggestionsInput, response: { 200: core.AcceptedSuggestions } } },
+    {
+      onRequest: only(core.checkMayUseBank),
+      schema: { body: core.AcceptSuggestionsInput, response: { 200: core.AcceptedSuggestions } },
+    },
     ({ caller, body }) => acceptSuggestions(services, caller, body.tokens),
   );
 
@@ -55,7 +61,10 @@ export function bankStatementRoutes(app: Http, services: Services): void {
 
   app.post(
     '/bank-alerts/:id/resolve',
-    { onRequest: only(core.checkMayResolveAlert), schema: { params: ById, body: core.CommentInput, response: { 200: core.BankAlert } } },
+    {
+      onRequest: only(core.checkMayResolveAlert),
+      schema: { params: ById, body: core.CommentInput, response: { 200: core.BankAlert } },
+    },
     ({ caller, params, body }) => resolveAlert(db, caller, params.id, body),
   );
 }

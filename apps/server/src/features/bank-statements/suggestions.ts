@@ -1,5 +1,15 @@
 import { timingSafeEqual } from 'node:crypto';
-import { cautionsAbout, invalid, marksOf, toAmount, type BankSuggestion, type Booking, type BookingMarks, type DebitOnRequest, type Match } from '@countersign/core';
+import {
+  cautionsAbout,
+  invalid,
+  marksOf,
+  toAmount,
+  type BankSuggestion,
+  type Booking,
+  type BookingMarks,
+  type DebitOnRequest,
+  type Match,
+} from '@countersign/core';
 import { groupBy, sumBy } from '../../platform/collections';
 import { Refused } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
@@ -33,10 +43,14 @@ export function openToken(secretKey: string, token: string): Suggested {
 
 function targetsOf(parts: Match['parts']): Pick<Suggested, 'transferIds' | 'debits' | 'payments'> {
   const records = parts.map(({ candidate }) => candidate.record);
-  const invoices = parts.flatMap(({ candidate: { record }, amount }) => ('invoice' in record ? { ...record.invoice, amount } : []));
+  const invoices = parts.flatMap(({ candidate: { record }, amount }) =>
+    'invoice' in record ? { ...record.invoice, amount } : [],
+  );
   return {
     transferIds: records.flatMap((record) => ('transfer' in record ? record.transfer.endToEndId : [])),
-    payments: records.flatMap((record) => ('payment' in record ? { requestId: record.payment.requestId, id: record.payment.id } : [])),
+    payments: records.flatMap((record) =>
+      'payment' in record ? { requestId: record.payment.requestId, id: record.payment.id } : [],
+    ),
     debits: [...groupBy(invoices, ({ request }) => request.id)].map(([requestId, own]) => ({
       requestId,
       invoiceIds: own.map(({ id }) => id),
@@ -46,15 +60,28 @@ function targetsOf(parts: Match['parts']): Pick<Suggested, 'transferIds' | 'debi
 }
 
 /** `bookings` are all that the matches were found among. */
-export function toSuggestions(secretKey: string, matches: readonly Match[], bookings: readonly Booking[]): BankSuggestion[] {
+export function toSuggestions(
+  secretKey: string,
+  matches: readonly Match[],
+  bookings: readonly Booking[],
+): BankSuggestion[] {
   const amounts = new Set(matches.map(({ booking }) => booking.amount.minor));
   const keyOf = (booking: Booking) => JSON.stringify(marksOf(booking));
-  const alike = groupBy(bookings.filter(({ amount }) => amounts.has(amount.minor)), keyOf);
+  const alike = groupBy(
+    bookings.filter(({ amount }) => amounts.has(amount.minor)),
+    keyOf,
+  );
   return matches.map(({ booking, parts, reasons }) => {
     const { direction, bookedOn, name, text, collected, reversal } = booking;
     const candidates = parts.map(({ candidate }) => candidate);
     return {
-      token: tokenOf(secretKey, { marks: marksOf(booking), alike: alike.get(keyOf(booking))?.length ?? 1, collected, reversal, ...targetsOf(parts) }),
+      token: tokenOf(secretKey, {
+        marks: marksOf(booking),
+        alike: alike.get(keyOf(booking))?.length ?? 1,
+        collected,
+        reversal,
+        ...targetsOf(parts),
+      }),
       ...toAmount(booking.amount),
       direction,
       bookedOn,

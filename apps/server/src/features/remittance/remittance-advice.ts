@@ -17,10 +17,18 @@ export interface PaymentKey {
 }
 
 /** The payments that were recorded for those of the transfers that are paid. */
-export async function paymentsOfTransfers(db: Database, transfers: readonly Row<'bankTransfers'>[]): Promise<PaymentKey[]> {
+export async function paymentsOfTransfers(
+  db: Database,
+  transfers: readonly Row<'bankTransfers'>[],
+): Promise<PaymentKey[]> {
   const payments: PaymentKey[] = [];
   for (const ids of batchesOf(transfers.flatMap(({ status, endToEndId }) => (status === 'paid' ? endToEndId : [])))) {
-    const items = await db.query.selectFrom('transferItems').select(['requestSeq', 'paymentId']).distinct().where('endToEndId', 'in', ids).execute();
+    const items = await db.query
+      .selectFrom('transferItems')
+      .select(['requestSeq', 'paymentId'])
+      .distinct()
+      .where('endToEndId', 'in', ids)
+      .execute();
     payments.push(...items.flatMap(({ requestSeq, paymentId }) => (paymentId ? { requestSeq, paymentId } : [])));
   }
   return payments;
@@ -50,7 +58,11 @@ function adviceMail({ person, company }: Caller, supplier: Supplier, email: stri
  * Mails each supplier once, if the company has turned that on. Pass all that one occasion has just paid, and nothing that
  * was recorded earlier. Inside a transaction, the mails leave after the commit.
  */
-export async function sendRemittanceAdvice({ db, mailer }: WriteServices, caller: Caller, payments: readonly PaymentKey[]) {
+export async function sendRemittanceAdvice(
+  { db, mailer }: WriteServices,
+  caller: Caller,
+  payments: readonly PaymentKey[],
+) {
   if (!caller.company.remittanceAdvice || !mailer) return;
   const bySeq = groupBy(payments, ({ requestSeq }) => requestSeq);
   const paid: { supplier: Supplier; line: RemittanceLine }[] = [];
@@ -66,6 +78,16 @@ export async function sendRemittanceAdvice({ db, mailer }: WriteServices, caller
   for (const all of groupBy(paid, ({ supplier }) => supplier.id).values()) {
     const [{ supplier }] = all;
     const { email } = supplier;
-    if (email) db.afterCommit(() => mailer.send(adviceMail(caller, supplier, email, all.map(({ line }) => line))));
+    if (email)
+      db.afterCommit(() =>
+        mailer.send(
+          adviceMail(
+            caller,
+            supplier,
+            email,
+            all.map(({ line }) => line),
+          ),
+        ),
+      );
   }
 }

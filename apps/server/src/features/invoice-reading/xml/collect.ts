@@ -51,7 +51,11 @@ function decode(bytes: Uint8Array, problems: XmlRules['problems']): string {
  * Streams through a file and keeps only what a tree of paths names. `treeFor` is asked about each element until it gives
  * one. The result has the shape of that tree's table, or is undefined if there was none.
  */
-export function collect(bytes: Uint8Array, { maxRecords, problems }: XmlRules, treeFor: (tag: SaxesTagNS, depth: number) => PathNode | undefined): unknown {
+export function collect(
+  bytes: Uint8Array,
+  { maxRecords, problems }: XmlRules,
+  treeFor: (tag: SaxesTagNS, depth: number) => PathNode | undefined,
+): unknown {
   const parser = new SaxesParser({ xmlns: true });
   /** An element that no path leads through is undefined. */
   const open: (OpenElement | undefined)[] = [];
