@@ -1,4 +1,4 @@
-import type { permissions } from '@countersign/messages/en/app';
+import type * as english from '@countersign/messages/en/app';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { require as requireSource } from 'tsx/cjs/api';
@@ -16,19 +16,19 @@ const { LANGUAGES } = requireSource(`${MESSAGES}/languages.ts`, __filename) as {
 
 function permissionsIn(language: string) {
   const file = language === 'en' ? 'en/app/permissions.ts' : `${language}/app.json`;
-  return (requireSource(`${MESSAGES}/${file}`, __filename) as { permissions: typeof permissions }).permissions;
+  return (requireSource(`${MESSAGES}/${file}`, __filename) as Pick<typeof english, 'permissions'>).permissions;
 }
 
 const { camera: cameraPermission, photos: photosPermission, localNetwork } = permissionsIn('en');
 
 /** Android words its permission questions by itself. */
 function systemTexts(language: string) {
-  const texts = permissionsIn(language);
+  const permissions = permissionsIn(language);
   return {
     ios: {
-      NSCameraUsageDescription: texts.camera,
-      NSPhotoLibraryUsageDescription: texts.photos,
-      NSLocalNetworkUsageDescription: texts.localNetwork,
+      NSCameraUsageDescription: permissions.camera,
+      NSPhotoLibraryUsageDescription: permissions.photos,
+      NSLocalNetworkUsageDescription: permissions.localNetwork,
     },
   };
 }

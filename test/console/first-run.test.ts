@@ -33,10 +33,11 @@ async function openPrintedLink(page, server) {
 
 async function nameCompany(page) {
   await page.getByLabel('Company name').fill(FOUNDING.company);
-  for (const key of ['Tab', ...'eur', 'Tab', 'Tab']) await page.keyboard.press(key);
+  for (const key of ['Tab', ...'eur', 'Tab', 'Tab', 'Tab']) await page.keyboard.press(key);
   await expect(page.getByLabel('Your name')).toBeFocused();
   await expect(page.getByRole('combobox', { name: 'Currency' })).toHaveValue('EUR · Euro');
   await expect(page.getByRole('combobox', { name: 'Time zone' })).toHaveValue(FOUNDING.timeZone);
+  await expect(page.getByRole('combobox', { name: 'Company language' })).toHaveValue('English');
   await page.getByLabel('Your name').fill(FOUNDING.adminName);
   await page.getByLabel('Your e-mail address').fill(FOUNDING.adminEmail);
   await page.getByRole('button', { name: 'Create the company' }).click();

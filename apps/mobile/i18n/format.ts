@@ -84,10 +84,9 @@ export function showTime(at: Moment): string {
   return sameClock ? time : `${time} ${format(at, 'O')}`;
 }
 
-export function showWhen(sentence: 'signatures.signed' | 'connection.lastUpdated', at: Moment): string {
-  const time = showTime(at);
-  return isToday(at) ? t(`${sentence}.today`, { time }) : t(`${sentence}.earlier`, { day: showDate(at), time });
-}
+/** For a sentence that has one form for today, and another for an earlier day. */
+export const dayAndTime = (at: Moment) =>
+  ({ form: isToday(at) ? 'today' : 'earlier', day: showDate(at), time: showTime(at) }) as const;
 
 export const isJustNow = (at: Moment) => Date.now() - new Date(at).getTime() < MINUTE;
 

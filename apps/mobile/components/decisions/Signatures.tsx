@@ -11,9 +11,14 @@ import { SpaceBetween } from '@/components/ui/Row';
 import type { TonedIcon } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
-import { showWhen } from '@/i18n/format';
+import { dayAndTime } from '@/i18n/format';
 
 const NAMES_SHOWN_AT_FIRST = 5;
+
+function showSigned(at: string): string {
+  const { form, ...when } = dayAndTime(at);
+  return t(`signatures.signed.${form}`, when);
+}
 
 /** Who has signed and who still can, while a final approval, a change or an acceptance needs two. */
 export function Signatures({ request: { signatures } }: { request: Pick<RequestDetail, 'signatures'> }) {
@@ -38,7 +43,7 @@ export function Signatures({ request: { signatures } }: { request: Pick<RequestD
             key={id}
             tonedIcon={{ icon: 'check', tone: 'green' }}
             names={showActor(name, onBehalfOf)}
-            note={showWhen('signatures.signed', at)}
+            note={showSigned(at)}
           />
         ))}
         <Signer

@@ -21,13 +21,13 @@ interface LinkedTotalBannerProps {
 export function LinkedTotalBanner({ request, total, forReview }: LinkedTotalBannerProps) {
   const counted = request.linked.filter((other) => !isStopped(other));
   if (!total || counted.length === 0) return null;
-  const sentence = forReview ? 'linked.reviewedTogether' : 'linked.together';
+  const sentence = forReview ? 'reviewedTogether' : 'together';
   const names = counted.map(({ number }) => number);
   return (
     <Banner tone="blue" icon="call-split">
       {names.length > MOST_NUMBERS
-        ? t(`${sentence}Many`, { count: names.length, total: showAmount(total) })
-        : t(sentence, { requests: showMessage(msg('general.allOf', { names })), total: showAmount(total) })}
+        ? t(`linked.${sentence}Many`, { count: names.length, total: showAmount(total) })
+        : t(`linked.${sentence}`, { requests: showMessage(msg('general.allOf', { names })), total: showAmount(total) })}
     </Banner>
   );
 }

@@ -2,13 +2,18 @@ import { isWorthRetrying } from '@countersign/client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useOnline } from '@/context/online';
-import { asSentence, showWhen } from '@/i18n/format';
+import { asSentence, dayAndTime } from '@/i18n/format';
 import { messageOf } from '@/queries/failures';
 import { useRefresh } from '@/queries/offline-cache';
 import { Banner } from './Banner';
 import { Column } from './Screen';
 
 type Freshness = Pick<UseQueryResult, 'dataUpdatedAt' | 'error'>;
+
+function showLastUpdated(at: number): string {
+  const { form, ...when } = dayAndTime(at);
+  return t(`connection.lastUpdated.${form}`, when);
+}
 
 /** Says how old a screen's data is, when it cannot be brought up to date. */
 export function LastUpdatedBanner({ query }: { query: Freshness }) {
@@ -25,7 +30,7 @@ export function LastUpdatedBanner({ query }: { query: Freshness }) {
         lead={online ? asSentence(messageOf(query.error)) : t('connection.offline')}
         action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
       >
-        {showWhen('connection.lastUpdated', query.dataUpdatedAt)}
+        {showLastUpdated(query.dataUpdatedAt)}
       </Banner>
     </Column>
   );
