@@ -17,7 +17,8 @@ test('every form in the source is on the list', () => {
   expect(inSource).toEqual([...new Set([...listed, 'ClosingDrawer', 'ExportDrawer', 'Codes', 'FormDrawer'])].sort());
 });
 
-const isSaving = (request) => request.method() !== 'GET' && !/preview/.test(request.url());
+/** A first visit also stores the browser's language, which is no form's doing. */
+const isSaving = (request) => request.method() !== 'GET' && !/preview|me\/language/.test(request.url());
 
 const expectShown = (page, { toast }, saved) =>
   expect(page.locator(toast ? 'body' : '#root')).toContainText(toast ?? saved);

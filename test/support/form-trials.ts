@@ -100,7 +100,8 @@ export async function doubleTap(button, gapMs = 200) {
   await input.detach();
 }
 
-const isWrite = (request) => request.method() !== 'GET';
+/** A first visit also stores the browser's language, which is no form's doing. */
+const isWrite = (request) => request.method() !== 'GET' && !request.url().endsWith('/me/language');
 
 /** Runs `act`, and gives the route of the first call that `matches`, which has not yet reached the server. */
 export async function holdCall(page, act, matches = isWrite) {
