@@ -1,4 +1,5 @@
 import { addDays, type RequestDetail } from '@countersign/core';
+import { COMPANY } from './company';
 import { approverOf, type Chapter, type Ending, type Plot, type World } from './plot';
 
 export async function* deliver(world: World, start: RequestDetail, { ending, requesterId }: Plot): Chapter {
@@ -24,12 +25,18 @@ export async function* deliver(world: World, start: RequestDetail, { ending, req
 
 const invoiceNumberFor = ({ number }: RequestDetail) => `INV-${number.replace(/\D/g, '').slice(2)}`;
 
+/** Invoices in euros have 19% of tax in them, by which they get their tax code. */
+const amountsOf = ({ total }: RequestDetail, invoiceAmount: string | number = total.amount) => ({
+  invoiceAmount,
+  recoverableTax: total.currency === COMPANY.currency ? ((Number(invoiceAmount) * 19) / 119).toFixed(2) : null,
+});
+
 export async function* askForRelease(world: World, request: RequestDetail): Chapter {
   yield 1;
   const { requests } = await world.as(world.chance.pick(world.financeIds));
   const invoice = {
     invoiceNumber: invoiceNumberFor(request),
-    invoiceAmount: request.total.amount,
+    ...amountsOf(request),
     dueDate: addDays(world.today(), 14),
   };
   return await requests.askApprover(await requests.recordInvoice(request, invoice), {
@@ -48,7 +55,7 @@ async function* invoiceWithTerms(
   const { requests } = await as(chance.pick(financeIds));
   const request = await requests.recordInvoice(start, {
     invoiceNumber: invoiceNumberFor(start),
-    invoiceAmount: start.total.amount,
+    ...amountsOf(start),
     alreadyPaid: ending === 'paid by card',
     directDebit: ending === 'direct debit',
     ...(ending.startsWith('discount') && { discountPercent: 2, discountUntil: addDays(today(), 14) }),
@@ -80,7 +87,7 @@ export async function* settle(world: World, start: RequestDetail, ending: Ending
   const invoiceNumber = invoiceNumberFor(start);
   let request = await (
     await world.as(financeId)
-  ).requests.recordInvoice(start, { invoiceNumber, invoiceAmount, dueDate: addDays(today(), 30) });
+  ).requests.recordInvoice(start, { invoiceNumber, ...amountsOf(start, invoiceAmount), dueDate: addDays(today(), 30) });
   if (ending === 'overrun') return request;
   while (request.finance?.held) {
     yield 1;

@@ -8,7 +8,7 @@ export const ACCESS = `
   403 403 403 403 403 ok  ok   GET /suppliers/:id/bank-account
   403 403 403 403 403 ok  ok   PUT /suppliers/:id/bank-account
   403 403 403 403 403 ok  ok   DELETE /suppliers/:id/bank-account
-  403 403 403 403 ok  ok  403  POST /suppliers/:id/bank-account/{confirm,refuse}
+  403 403 403 403 ok  ok  ok   POST /suppliers/:id/bank-account/{confirm,refuse}
 
   403 403 403 403 403 ok  ok   GET /exports/bank-accounts.{csv,xlsx}
   403 403 403 403 403 ok  ok   POST /imports/bank-accounts

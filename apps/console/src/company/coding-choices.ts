@@ -9,8 +9,11 @@ export function useCodingChoices(): CodingChoices | undefined {
   return useQuery({ queryKey: ['coding-choices'], queryFn: api.codingChoices, enabled }).data;
 }
 
-/** A company without an active ledger account is shown nothing about coding. */
-export const useCodesInvoices = () => useCodingChoices()?.ledgerAccounts.some(({ active }) => active) ?? false;
+/** A company without an active ledger account or tax code is shown nothing about coding. */
+export function useCodesInvoices(): boolean {
+  const { ledgerAccounts = [], taxCodes = [] } = useCodingChoices() ?? {};
+  return [ledgerAccounts, taxCodes].some((list) => list.some(({ active }) => active));
+}
 
 /** The active ones, and the one that is chosen already. */
 export const codedOptions = (list: readonly LedgerAccount[] = [], chosenId?: string | null) =>

@@ -34,11 +34,11 @@ export function CodingRows({ invoice, currency, onCorrect }: Props) {
           />
         )}
       </SpaceBetween>
-      {invoice.coding.map(({ ledgerAccount, taxCode, amount }, at) => (
+      {invoice.coding.map(({ ledgerAccount, taxCode, amount, tax }, at) => (
         <Row
           key={at}
           title={ledgerAccount ? codeAndName(ledgerAccount) : t('coding.defaultAccount')}
-          note={taxCode && codeAndName(taxCode)}
+          note={taxCode ? codeAndName(taxCode) : Number(tax) === 0 ? null : t('coding.noTaxCode')}
           value={showAmount({ amount, currency })}
         />
       ))}

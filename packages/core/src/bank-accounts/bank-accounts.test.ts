@@ -143,6 +143,7 @@ test('an invoice gets a finding unless it names the confirmed account, or asks f
   expect(finding([NEW])).toBe('finding.unconfirmedAccount');
   birch.refuse(FAY, NEW);
   expect(finding([NEW])).toBe('finding.refusedAccount');
+  expect([finding([OLD]), finding(['AT611904300234573201'])]).toEqual([undefined, 'finding.formerAccount']);
 });
 
 test('an IBAN finds its supplier only if nothing else says who the seller is', () => {

@@ -9,8 +9,17 @@ export function checkMayKeepCodingLists(person: Person): CheckResult {
   return CODING_ROLES.some((role) => holds(person, role)) ? undefined : refuse('not_allowed');
 }
 
-/** A company with no active ledger account is shown no coding, and its invoices get no rows. */
-export function codesInvoices({ ledgerAccounts }: Pick<CodingLists, 'ledgerAccounts'>): boolean {
-  for (const { active } of ledgerAccounts.values()) if (active) return true;
+function hasActive(list: ReadonlyMap<string, { active: boolean }>): boolean {
+  for (const { active } of list.values()) if (active) return true;
   return false;
 }
+
+/** A company with no active ledger account or tax code is shown no coding, and its invoices get no rows. */
+export const codesInvoices = ({ ledgerAccounts, taxCodes }: CodingLists) =>
+  hasActive(ledgerAccounts) || hasActive(taxCodes);
+
+export const activeTaxCodes = ({ taxCodes }: CodingLists) => [...taxCodes.values()].filter(({ active }) => active);
+
+/** The codes for tax that suppliers charge and the company gets back. */
+export const inputTaxCodes = (lists: CodingLists) =>
+  activeTaxCodes(lists).filter(({ reverseCharge, rate }) => !reverseCharge && Number(rate) > 0);

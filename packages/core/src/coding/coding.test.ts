@@ -91,8 +91,14 @@ describe('rows are filled in', () => {
     expect([first.rows(), second.rows()]).toEqual([['null null 476 76', 'null V7 107 7'], ['books I19 119 19']]);
   });
 
-  test('but not in a company without accounts, which is shown none', () => {
+  test('also where there are only tax codes', () => {
     const order = coded({ ledgerAccounts: new Map() });
+    order.invoice('119', { recoverableTax: '19' });
+    expect(order.rows()).toEqual(['null V19 119 19']);
+  });
+
+  test('but not in a company without accounts and tax codes, which is shown none', () => {
+    const order = coded({ ledgerAccounts: new Map(), taxCodes: [] });
     order.invoice('119', { recoverableTax: '19' });
     const [view] = order.finance().invoices;
     expect([order.purchase().invoices[0].codings, view.coding, order.timeline.at(-1).codings]).toEqual([

@@ -1,5 +1,6 @@
 import type { CodingLists, CodingRow, TaxCode } from '../model/coding';
 import type { Decimal } from '../money/money';
+import { activeTaxCodes } from './access';
 import { isRoundedFrom, rowsFollowing, spread, total, withTax, type InvoiceAmounts } from './row-arithmetic';
 
 /** What an e-invoice states for one tax rate, in minor units. */
@@ -9,6 +10,10 @@ export interface StatedRate {
   /** With tax. */
   amount: number;
 }
+
+/** An invoice states a rate of 0 for a reverse charge, so any such code fits it. */
+export const isCodeFor = (code: TaxCode, { rate, reverseCharge }: StatedRate) =>
+  code.reverseCharge === reverseCharge && (reverseCharge || Number(code.rate) === Number(rate));
 
 /** All that rows can be filled from. */
 export interface CodingClues {
@@ -51,7 +56,7 @@ function accountFor(taxCodeId: string | null, clues: CodingClues, { ledgerAccoun
 /** The ways to divide the invoice among tax codes, the likeliest first. */
 function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: CodingLists): Generator<Part[]> {
   const { credited, ofOrder, ofSupplier, statedRates = [] } = clues;
-  const active = [...lists.taxCodes.values()].filter((code) => code.active);
+  const active = activeTaxCodes(lists);
   const used = [credited, ofOrder, ofSupplier]
     .flatMap((rows) => largestFirst(rows))
     .flatMap(({ taxCodeId }) => active.find(({ id }) => id === taxCodeId) ?? []);
@@ -62,12 +67,7 @@ function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: Codin
   }
 
   for (const rates of statedRates) {
-    const parts = rates.map(({ rate, reverseCharge, amount }) => ({
-      taxCodeId: codeThat(
-        (code) => code.reverseCharge === reverseCharge && (reverseCharge || Number(code.rate) === Number(rate)),
-      ),
-      weight: amount,
-    }));
+    const parts = rates.map((rate) => ({ taxCodeId: codeThat((code) => isCodeFor(code, rate)), weight: rate.amount }));
     const stated = total(rates.map(({ amount }) => amount));
     if (stated === 0) continue;
     yield parts;

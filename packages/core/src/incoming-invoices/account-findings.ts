@@ -20,8 +20,11 @@ export const otherBankAccount: Check = ({ read, company, order, supplier, suppli
 
   const refused = supplierAccounts.find(({ status, iban }) => status === 'refused' && ibans.includes(iban));
   if (refused) return msg('finding.refusedAccount', { stated: formatIban(refused.iban), name });
-  const isFirstAccount = supplierAccounts.every(({ confirmedAt }) => confirmedAt === null);
-  return !current || (statesCurrent && isFirstAccount) ? undefined : msg('finding.unconfirmedAccount', about);
+  const former = supplierAccounts.findLast(({ confirmedAt }) => confirmedAt !== null);
+  if (current) return statesCurrent && !former ? undefined : msg('finding.unconfirmedAccount', about);
+  // Removing an account, or having a forged one refused, must not make the next forgery look ordinary.
+  if (!former || ibans.includes(former.iban)) return undefined;
+  return msg('finding.formerAccount', { ...about, known: formatIban(former.iban) });
 };
 
 /** The invoice's account, to start the form with, if the supplier does not have it. Only a company that pays by file needs it. */

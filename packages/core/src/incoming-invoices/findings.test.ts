@@ -277,3 +277,44 @@ test('a request’s lines come to the invoice’s total', () => {
   ]);
   expect(requestLinesFrom(reading(), 'Lab', '50', 'EUR')).toMatchObject([{ description: 'Lab', estUnitPrice: '50' }]);
 });
+
+const taxCodesOf = (...rates) =>
+  new Map(
+    rates.map((rate, at) => {
+      const code = `C${at + 1}`;
+      return [code, { id: code, code, active: true, rate: rate === 'RC' ? '19' : rate, reverseCharge: rate === 'RC' }];
+    }),
+  );
+const taxed = (rate, net, category = 'S') => ({ rate, category, net, tax: String((net * rate) / 100) });
+const AT_19 = { total: '476', tax: '76', taxRates: [taxed('19', '400')] };
+const AT_19_AND_20 = { total: '596', tax: '96', taxRates: [taxed('19', '400'), taxed('20', '100')] };
+const OWED = { total: '400', tax: '0', taxRates: [taxed('0', '400', 'AE')] };
+
+test.for([
+  ['no tax codes', [], AT_19, undefined, undefined],
+  ['a code for its rate', ['19', '7'], AT_19, '76.00', undefined],
+  ['a code for one of its rates', ['19'], AT_19_AND_20, '76.00', 'its tax of 20%'],
+  ['no code for its rate', ['7'], AT_19, undefined, 'its tax of 19%'],
+  ['two codes for its rate', ['19', '19'], AT_19, '76.00', 'C1, C2'],
+  ['no code for tax that it is charged', ['RC', '0'], AT_19, undefined, undefined],
+  ['a code for a reverse charge', ['19', 'RC'], OWED, undefined, undefined],
+  ['no code for a reverse charge', ['19'], OWED, undefined, 'you owe the tax'],
+  ['a code that gives a PDF’s tax', ['19'], { total: '476', tax: '76' }, '76.00', undefined],
+  ['no code that gives a PDF’s tax', ['19'], { total: '480', tax: '80' }, undefined, undefined],
+])('the tax on an order that states none, with %s', ([, rates, fields, recoverableTax, finding]) => {
+  const { values, said } = check(delivered({ taxCodes: taxCodesOf(...rates) }), fields);
+  expect([values.recoverableTax, said]).toEqual([recoverableTax, finding ? [expect.stringContaining(finding)] : []]);
+});
+
+test('the supplier’s last invoice decides between two codes, and a credit note takes back only tax that was claimed', () => {
+  const order = delivered({ taxCodes: taxCodesOf('19', '19') });
+  const [amount, tax] = [money('119', 'EUR'), money('19', 'EUR')];
+  const lastCoding = [{ ledgerAccountId: null, taxCodeId: 'C2', amount, tax }];
+  expect(check(order, AT_19, { lastCoding }).codes).toBe('');
+
+  order.invoice('476', { invoiceNumber: 'R-1' });
+  order.invoice('476', { invoiceNumber: 'R-2', recoverableTax: '76' });
+  const credit = { creditNote: true, total: '-119', tax: '-19', taxRates: [taxed('19', '-100')] };
+  const taxOn = (invoiceNumber) => check(order, { ...credit, earlierInvoices: [{ invoiceNumber }] }).values.recoverableTax;
+  expect([taxOn('R-1'), taxOn('R-2')]).toEqual([undefined, '-19.00']);
+});

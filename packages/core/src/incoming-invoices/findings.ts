@@ -18,6 +18,7 @@ import { amountsOf, invoiceValuesOf, linesForOrder, recordingCurrency } from './
 import { lineFindings } from './line-findings';
 import { findSupplier, hasNameOf, haveSameSeller, otherBuyerSign } from './match-parties';
 import type { FindingCode, InvoiceValues } from './schemas';
+import { noTaxCode } from './stated-rates';
 import { totalFindings } from './total-findings';
 
 /** The code of UNTDID 1001 for an invoice whose lines ask for a part of the price, and bill no goods. */
@@ -185,7 +186,7 @@ export function checkIncomingInvoice(context: InvoiceContext): { values: Invoice
     // A duplicate would exceed the order only because it is counted twice.
     ...(asDuplicate.length > 0 && context.similar.length > 0 ? [] : orderFindings(context, values)),
     ...[advanceAssumed, advanceNotRecorded, advanceCounted].flatMap((advance) => run({ advance })),
-    ...run({ already_paid: alreadyPaid, other_sums: otherSums, cannot_record: cannotRecord }),
+    ...run({ already_paid: alreadyPaid, other_sums: otherSums, no_tax_code: noTaxCode, cannot_record: cannotRecord }),
   ];
   return { values, findings };
 }

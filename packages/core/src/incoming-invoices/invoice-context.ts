@@ -3,6 +3,7 @@ import type { Day, Instant } from '../calendar';
 import type { RecordedInvoice } from '../finance/duplicate-invoices';
 import type { ActionContext } from '../model/action-context';
 import type { SupplierAccount } from '../model/bank-account';
+import type { CodingRow } from '../model/coding';
 import type { Purchase } from '../model/purchase';
 import type { Party } from './match-parties';
 import type { InvoiceSource, ReadInvoice } from './read-invoice';
@@ -26,6 +27,8 @@ export interface InvoiceContext extends InvoiceDocument {
   order?: ActionContext & { supplier: Party };
   /** Every account, past or present, of whoever would be paid: the order's supplier, or else `supplier`. */
   supplierAccounts?: readonly SupplierAccount[];
+  /** The rows of the last invoice from the order's supplier. */
+  lastCoding?: readonly CodingRow[];
   /** The numbers of the other orders that it names, and that have no share of it yet. */
   furtherOrders: readonly string[];
   /** The numbers that it names beside others, and that no approved order has. */

@@ -11,6 +11,7 @@ import { amountToRecord, invoicesNamedBy } from './amount-to-record';
 import type { InvoiceContext } from './invoice-context';
 import { orderNumbersOfLine } from './order-numbers';
 import type { ReadLine } from './read-invoice';
+import { recoveryOf, type Recovery } from './recoverable-tax';
 import { MAX_CHECKED_LINES, type InvoiceValues } from './schemas';
 
 /** The currency in which it would be recorded. */
@@ -55,14 +56,15 @@ function shareOf(context: InvoiceContext, whole: Money): Money {
 }
 
 /** A share's part of the tax. If the share is its own lines' part, their rates count, which may differ from the others'. */
-function taxShareOf(context: InvoiceContext, share: Money, whole: Money): Big {
-  const inProportion = new Big(share.minor).div(whole.minor);
+function taxShareOf(context: InvoiceContext, share: Money, whole: Money, { part, coversRate }: Recovery): Big {
+  const inProportion = part.times(share.minor).div(whole.minor);
   if (share.minor === whole.minor) return inProportion;
   const [own, all] = [linesForOrder(context), context.read.lines];
   if (own.length === 0 || withLineTax(all).eq(0) || taxOfLines(all).eq(0)) return inProportion;
   const byLines = scale(whole, withLineTax(own).div(withLineTax(all)));
   const isOwnLines = Math.abs(byLines.minor - share.minor) <= context.shares.length;
-  return isOwnLines ? taxOfLines(own).div(taxOfLines(all)) : inProportion;
+  const covered = own.filter(({ taxRate }) => coversRate(taxRate));
+  return isOwnLines ? taxOfLines(covered).div(taxOfLines(all)) : inProportion;
 }
 
 /** An e-invoice that sets no term is due at once. Any other may have a term that was not read. */
@@ -113,17 +115,18 @@ export function invoiceValuesOf(context: InvoiceContext): InvoiceValues {
     return { ...header, alreadyPaid: read.alreadyPaid, directDebit: read.directDebit && !read.alreadyPaid };
 
   const amount = shareOf(context, whole);
-  // A company that can recover tax says so on its orders.
-  const tax = order && orderPrice(order.purchase).recoverableTax?.minor ? amounts?.tax : undefined;
-  const [credited, another] = invoicesNamedBy(read, order?.purchase);
+  const [named, another] = invoicesNamedBy(read, order?.purchase);
+  const credited = amount.minor < 0 && !another ? named : undefined;
+  const recovery = amounts?.tax && recoveryOf(context, credited);
+  const tax = amounts?.tax && recovery && scale(amounts.tax, taxShareOf(context, amount, whole, recovery));
   return {
     ...header,
     invoiceAmount: toDecimal(amount),
-    ...(tax && { recoverableTax: toDecimal(scale(tax, taxShareOf(context, amount, whole))) }),
+    ...(tax && { recoverableTax: toDecimal(tax) }),
     ...(amount.minor !== whole.minor && { sharedInvoice: true, sharedTotal: toDecimal(whole) }),
     ...(amount.minor > 0
       ? paymentTermsOf(context, whole, amount, amounts?.prepaid ?? { ...whole, minor: 0 })
-      : credited && !another && { creditsInvoiceId: credited.id }),
+      : credited && { creditsInvoiceId: credited.id }),
   };
 }
 

@@ -36,6 +36,7 @@ const FINDING_CODES = [
   'advance',
   'already_paid',
   'other_sums',
+  'no_tax_code',
   'cannot_record',
   'incomplete',
 ] as const;

@@ -1,12 +1,13 @@
+import { msg } from '@countersign/messages';
 import Big from 'big.js';
-import { codesInvoices } from '../coding/access';
-import { proposedRowsFor, type CodingContent } from '../coding/code-invoice';
+import { activeTaxCodes, codesInvoices, inputTaxCodes } from '../coding/access';
+import { proposedRowsFor } from '../coding/code-invoice';
 import { codingView } from '../coding/invoice-coding';
-import type { StatedRate } from '../coding/propose-rows';
+import { isCodeFor, type StatedRate } from '../coding/propose-rows';
 import type { CodingRowView } from '../coding/schemas';
 import { taxOfInput } from '../finance/invoice-actions';
 import { money } from '../money/money';
-import type { InvoiceContext } from './invoice-context';
+import type { Check, InvoiceContext } from './invoice-context';
 import { isSpread, linesForOrder, recordingCurrency, withLineTax } from './invoice-values';
 import type { InvoiceValues } from './schemas';
 
@@ -35,12 +36,8 @@ export function statedRatesOf(context: InvoiceContext): StatedRate[][] {
 }
 
 /** The rows that recording these values would give. Null without an order, or in a company that codes no invoices. */
-export function proposedCodingOf(
-  context: InvoiceContext,
-  values: InvoiceValues,
-  ofSupplier: CodingContent['ofSupplier'],
-): CodingRowView[] | null {
-  const { order } = context;
+export function proposedCodingOf(context: InvoiceContext, values: InvoiceValues): CodingRowView[] | null {
+  const { order, lastCoding: ofSupplier } = context;
   if (!order || !codesInvoices(order.data)) return null;
   const currency = recordingCurrency(context);
   const { invoiceAmount, creditsInvoiceId = null } = values;
@@ -52,3 +49,25 @@ export function proposedCodingOf(
   const statedRates = invoiceAmount ? statedRatesOf(context) : [];
   return codingView(proposedRowsFor(order, invoice, { statedRates, ofSupplier }), order.data);
 }
+
+/** Keeps an e-invoice from being recorded unseen while its tax would reach the ledger without a code. */
+export const noTaxCode: Check = (context, values) => {
+  const lists = context.order?.data;
+  const codes = lists ? activeTaxCodes(lists) : [];
+  // A credit note follows its invoice, whatever that has.
+  if (!lists || codes.length === 0 || !values.invoiceAmount || values.creditsInvoiceId) return undefined;
+  const rows = proposedCodingOf(context, values) ?? [];
+  if (rows.every(({ taxCode }) => taxCode)) return undefined;
+
+  const needsCode = ({ rate, reverseCharge, amount }: StatedRate) =>
+    amount !== 0 && (reverseCharge || (Number(rate) > 0 && inputTaxCodes(lists).length > 0));
+  for (const stated of (statedRatesOf(context).find((rates) => rates.length > 0) ?? []).filter(needsCode)) {
+    const fitting = codes.filter((code) => isCodeFor(code, stated));
+    if (rows.some(({ taxCode }) => fitting.some(({ id }) => id === taxCode?.id))) continue;
+    const rate = Number(stated.rate);
+    if (fitting.length > 1) return msg('finding.taxCode.several', { codes: fitting.map(({ code }) => code) });
+    if (stated.reverseCharge) return msg('finding.taxCode.reverseCharge');
+    return msg('finding.taxCode.rate', { rate });
+  }
+  return undefined;
+};

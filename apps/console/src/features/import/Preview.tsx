@@ -103,6 +103,7 @@ export function Preview({ kind, importState, result }: ImportStepProps) {
           rejected: t('importPage.preview.willSkip'),
         }}
       />
+      {kind === 'bank-accounts' && ready > 0 && <Banner>{t('importPage.preview.mailsSuppliers')}</Banner>}
       <PreviewTable kind={kind} outline={result.preview} rows={rows} />
       <ActionBar
         status={

@@ -24,6 +24,7 @@ const STYLES: Record<FindingCode, { tone: AnyTone; icon: string }> = {
   several_orders: { tone: 'blue', icon: icons.mdiCallSplit },
   advance: { tone: 'blue', icon: icons.mdiCashClock },
   already_paid: { tone: 'blue', icon: icons.mdiCashCheck },
+  no_tax_code: { tone: 'blue', icon: icons.mdiPercentOutline },
   incomplete: { tone: 'blue', icon: icons.mdiPencilOutline },
 };
 

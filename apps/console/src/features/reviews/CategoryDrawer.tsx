@@ -1,6 +1,6 @@
 import { CategoryInput, type Category } from '@countersign/core';
 import { mdiShapeOutline } from '@mdi/js';
-import { codedOptions, useCodesInvoices, useCodingChoices } from '../../company/coding-choices';
+import { codedOptions, useCodingChoices } from '../../company/coding-choices';
 import { ActiveField, HistoryLink } from '../../company/list-parts';
 import { useRecordEditor } from '../../company/useRecordEditor';
 import { FormDrawer } from '../../forms/FormDrawer';
@@ -22,7 +22,6 @@ export function CategoryDrawer({ opened, onClose }: { opened: Category | undefin
     reload,
   });
   const { control } = form;
-  const codesInvoices = useCodesInvoices();
   const accounts = codedOptions(useCodingChoices()?.ledgerAccounts, category?.ledgerAccountId);
 
   return (
@@ -35,7 +34,7 @@ export function CategoryDrawer({ opened, onClose }: { opened: Category | undefin
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('common.name')} first />
-      {codesInvoices && (
+      {accounts.length > 0 && (
         <SelectField
           control={control}
           name="ledgerAccountId"

@@ -22,7 +22,7 @@ async function startCoding() {
 }
 
 test('finance keeps the lists, which export and import again unchanged', async () => {
-  const { finance, admin, supplier, ids } = await startCoding();
+  const { finance, admin, supplier, ids, services } = await startCoding();
   expect((await finance.taxCodes.list()).items).toMatchObject([
     { code: 'RC', rate: '19', reverseCharge: true, taxAccount: '' },
     { code: 'V19', rate: '19', reverseCharge: false, taxAccount: '1406' },
@@ -63,6 +63,21 @@ test('finance keeps the lists, which export and import again unchanged', async (
   await expect(admin.categories.create({ name: 'Maps', ledgerAccountId: ids['6820'] })).rejects.toMatchObject({
     errors: [{ path: 'ledgerAccountId' }],
   });
+
+  expect(await findingsIn(services)).toEqual([]);
+  const { db } = services;
+  await db.write(async () => {
+    await db.query.updateTable('ledgerAccounts').set({ code: '0651' }).where('id', '=', ids['0650']).execute();
+    await db.query.updateTable('taxCodes').set({ taxAccount: '1' }).where('id', '=', ids.V19).execute();
+    await db.query.deleteFrom('taxCodes').where('id', '=', ids.V7).execute();
+    await db.query.updateTable('categories').set({ ledgerAccountId: null }).execute();
+    await db.query.updateTable('suppliers').set({ creditorNumber: '70002' }).execute();
+  });
+  expect(await findingsIn(services)).toEqual(
+    [/0651.*code/, /V19.*tax account/, /Books.*ledger account/, /creditor number/, /V7.*removal/].map((finding) =>
+      expect.stringMatching(finding),
+    ),
+  );
 });
 
 test('one click codes an e-invoice, and the supplier’s next invoice follows finance’s correction', async () => {
@@ -74,7 +89,7 @@ test('one click codes an e-invoice, and the supplier’s next invoice follows fi
     { description: 'Desk', quantity: '1', unitPrice: '400', taxRate: '19' },
     { description: 'Manual', quantity: '1', unitPrice: '100', taxRate: '7' },
   ];
-  const order = await delivered({ request: { categoryId }, offer: { amount: '583', recoverableTax: '83' } });
+  const order = await delivered({ request: { categoryId }, offer: { amount: '583' } });
   const incoming = await add(order, { lines });
   expect(rowsOf(incoming)).toEqual(['0650 V19 476.00 76.00', '0650 V7 107.00 7.00']);
   await finance.incomingInvoices.recordReady({ invoices: [{ id: incoming.id, requestId: order.id }] });
@@ -101,7 +116,7 @@ test('one click codes an e-invoice, and the supplier’s next invoice follows fi
 
   const record = ({ id }, { id: requestId, version }) => finance.incomingInvoices.record(id, { requestId, version });
   const [desk, manual] = [
-    await another({ amount: '476', recoverableTax: '76' }),
+    await another({ amount: '476' }),
     await another({ amount: '107', recoverableTax: '7' }),
   ];
   const shared = await add(undefined, {

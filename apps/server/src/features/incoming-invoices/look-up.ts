@@ -22,6 +22,7 @@ import { only } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
 import type { LoadedRequest } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
+import { lastCodingOfSupplier } from '../coding/last-coding';
 import { invoicesLike, supplierAndTwins } from '../invoices/find-similar-invoices';
 import { entriesOf, namedOrders, selectInvoices, toStoredInvoice, type StoredInvoice } from './stored-invoices';
 
@@ -177,6 +178,7 @@ export async function lookUpContext(db: Database, company: Company, invoice: Sto
     supplier,
     order,
     supplierAccounts,
+    lastCoding: order && (await lastCodingOfSupplier(db, order)),
     furtherOrders: rows.map(({ number }) => number).filter((number) => number !== order?.purchase.number),
     unknownOrders: [...wanted].filter(
       (number) => orderNumbers.includes(number) && rows.every((row) => row.number !== number),

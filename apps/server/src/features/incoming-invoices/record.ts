@@ -27,7 +27,6 @@ import { enforce, Refused } from '../../platform/http/refused';
 import { msg, translatorFor } from '../../platform/messages';
 import { act } from '../../purchases/actions/run-action';
 import type { RequestWithActor, Services } from '../../purchases/services';
-import { lastCodingOfSupplier } from '../coding/last-coding';
 import { similarInvoices } from '../invoices/find-similar-invoices';
 import { closedNow } from './change-status';
 import { withAttachableCopy } from './document';
@@ -91,7 +90,7 @@ export async function recordIncoming(
         if (!isApproved(request.purchase)) enforce(refuse('wrong_stage'));
         const context = await lookUpContext(db, request.data, invoice, { request });
         const input = inputFor(context, overrides);
-        const clues = { statedRates: statedRatesOf(context), ofSupplier: await lastCodingOfSupplier(db, request) };
+        const clues = { statedRates: statedRatesOf(context), ofSupplier: context.lastCoding };
         return {
           name: 'record_invoice',
           input: { ...input, ...clues, original, similar: await similarInvoices(db, request, input.invoiceNumber) },

@@ -12,7 +12,6 @@ import {
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { translatorFor } from '../../platform/messages';
-import { lastCodingOfSupplier } from '../coding/last-coding';
 import { lookUpContext, suggestOrders, type Known } from './look-up';
 import { entriesOf, type StoredInvoice } from './stored-invoices';
 
@@ -78,7 +77,7 @@ export async function viewOf(
     matchedByHand: Boolean(order) && ![...context.orderNumbers, started?.number].includes(order?.purchase.number),
     suggestions: supplier && !order ? await suggestOrders(db, invoice.read, supplier.id, amount) : [],
     values,
-    coding: proposedCodingOf(context, values, order && (await lastCodingOfSupplier(db, order))),
+    coding: proposedCodingOf(context, values),
     entries: entryViews(context.shares),
     startedRequest: started ? { number: started.number, stage: started.stage, status: started.status } : null,
   };

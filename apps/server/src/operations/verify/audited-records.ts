@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { flatSupplier, NO_ADDRESS, shortIban, toDecimal, type AuditEntry } from '@countersign/core';
+import { codeAndName, flatSupplier, NO_ADDRESS, shortIban, toDecimal, type AuditEntry } from '@countersign/core';
 import { toSupplierAccount } from '../../company/bank-accounts';
+import { readCodingLists } from '../../company/coding-lists';
 import { toUser } from '../../company/people';
 import { toCategory } from '../../company/review-policy';
 import { loadSuppliers, toDispute, toSupplier } from '../../company/suppliers';
@@ -15,7 +16,7 @@ import type { VerifyContext } from './verify-context';
 
 type Values = Record<string, unknown>;
 
-/** The fields that decide who signs in as whom, what they may approve, and where the money goes. */
+/** The fields that decide who signs in as whom, what they may approve, where the money goes and where it is booked. */
 const COMPARED = {
   user: ['name', 'email', 'phone', 'department', 'roles', 'approvalLimit', 'currency', 'active'],
   supplier: [
@@ -29,6 +30,7 @@ const COMPARED = {
     'paymentDays',
     'active',
     'paymentHold',
+    'creditorNumber',
   ],
   bank_account: [
     'supplierId',
@@ -44,14 +46,17 @@ const COMPARED = {
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
   cost_centre: ['code', 'ownerId'],
-  category: ['name', 'active'],
+  category: ['name', 'active', 'ledgerAccountId'],
+  ledger_account: ['code', 'name', 'active'],
+  tax_code: ['code', 'name', 'active', 'rate', 'reverseCharge', 'taxAccount'],
   review_rule: ['name', 'reviewerIds', 'categoryId', 'costCentre', 'above'],
 } as const;
 type Subject = keyof typeof COMPARED;
 
 /** The log says nothing of a field that an upgrade added until someone changes it, so it has the upgrade's value. */
 const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
-  supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null },
+  supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null, creditorNumber: '' },
+  category: { ledgerAccountId: null },
   company: { taxNumber: '', iban: null, bic: null, accountHolder: null },
   cost_centre: { ownerId: null },
 };
@@ -91,7 +96,14 @@ async function* storedAccounts(db: Database): StoredRecords {
   }
 }
 
+async function* storedCodingLists(db: Database): StoredRecords {
+  const { ledgerAccounts, taxCodes } = await readCodingLists(db);
+  for (const account of ledgerAccounts.values()) yield ['ledger_account', account.id, codeAndName(account), account];
+  for (const code of taxCodes.values()) yield ['tax_code', code.id, codeAndName(code), code];
+}
+
 async function* storedRecords(db: Database): StoredRecords {
+  yield* storedCodingLists(db);
   yield* storedReviewPolicy(db);
   yield* storedAccounts(db);
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
@@ -123,8 +135,8 @@ const isRemoval = ({ subject, after }: AuditEntry) =>
   (subject === 'review_rule' && after.active === false) ||
   (subject === 'exchange_rate' && after.rate === null);
 
-/** Deleting one of these takes a control away. */
-const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule', 'bank_account'] as const;
+/** Deleting one of these takes a control away, or changes where invoices are booked. */
+const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule', 'bank_account', 'ledger_account', 'tax_code'] as const;
 
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 

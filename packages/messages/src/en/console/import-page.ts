@@ -75,6 +75,7 @@ export const importPage = {
   preview: {
     fixLater_one: 'Fix the problem row and import it later.',
     fixLater_other: 'Fix the {{count, number}} problem rows and import them later.',
+    mailsSuppliers: 'When you import, each supplier with a new or changed account is told by mail.',
     fixFirst: 'Fix the problems, then replace the file.',
     allUpToDate: 'Everything in this file is up to date.',
     ready_one: '{{count, number}} row is ready.',

@@ -70,6 +70,7 @@ export const incomingPage = {
     advance: 'Advance',
     already_paid: 'Already paid',
     other_sums: 'Other sums',
+    no_tax_code: 'No tax code',
     cannot_record: 'Cannot be recorded',
     incomplete: 'To be typed in',
   },

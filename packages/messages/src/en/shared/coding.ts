@@ -20,7 +20,7 @@ export const coding = {
   otherTax: 'These tax codes give {{byCodes, money}} of tax, but the invoice’s recoverable tax is {{tax, money}}',
   unchanged: 'The invoice already has these rows',
   tooManyCorrections: 'An invoice’s coding can be corrected at most {{max, number}} times',
-  noAccounts: 'The company has no active ledger accounts',
+  noAccounts: 'The company has no active ledger accounts or tax codes',
   discountFollows: 'A discount follows its invoice. Correct the invoice’s coding instead',
   codeTaken: '“{{name}}” already has this code',
   listIsFull: 'This list can hold at most {{max, number}} entries',

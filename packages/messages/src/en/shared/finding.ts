@@ -22,6 +22,7 @@ export const finding = {
   otherAccount:
     'It asks for payment to {{stated}}, but the confirmed account of {{name}} is {{known}}. This is how payment fraud often begins.',
   unconfirmedAccount: 'It asks for payment to {{stated}}, but {{name}} has a new account that is not confirmed yet.',
+  formerAccount: 'It asks for payment to {{stated}}, but the last confirmed account of {{name}} was {{known}}.',
   refusedAccount: 'It asks for payment to {{stated}}, which was refused as the account of {{name}}.',
   otherTaxNumber: 'It states the seller’s tax number as {{stated}}, but {{name}} has {{known}}.',
   otherCurrency: 'It is in {{stated}}, but {{number}} was ordered in {{currency}}. Enter its amount in {{currency}}.',
@@ -54,6 +55,11 @@ export const finding = {
     'It deducts an advance without naming a recorded invoice. {{deducted, money}} is taken to be invoiced on this order already, and is left out of the amount.',
   alreadyPaid: 'The supplier says that it is already paid. Recording it that way records the payment too.',
   otherSums: 'It asks for {{extra, money}} more than its total, which is included in the amount.',
+  taxCode: {
+    several: 'Several tax codes fit it: {{codes, list}}. Choose one, and this supplier’s next invoices get the same.',
+    rate: 'No tax code was found for its tax of {{rate, number}}%. Check its recoverable tax and its coding.',
+    reverseCharge: 'It says that you owe the tax, but no reverse-charge code was found for it.',
+  },
   coveredByAdvances: 'The recorded advances of {{deducted, money}} cover all of it, so there is nothing to record.',
   zeroTotal: 'Its total is 0, so there is nothing to record.',
   refused: {
