@@ -14,6 +14,12 @@ test('imported accounts are confirmed together, and a forged one is refused on t
   const { admin, finance, approver, supplier, delivered } = company;
   await openConsole(page, company, admin, '/settings');
   await page.getByLabel('IBAN').fill(OURS);
+  await page.getByLabel('BIC').fill('?');
+  await page.getByLabel('IBAN').clear();
+  await press(page, 'Save changes');
+  await expect(page.getByLabel('BIC')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('IBAN').fill(OURS);
+  await page.getByLabel('BIC').clear();
   await press(page, 'Save changes');
   await expect
     .poll(async () => (await admin.company.get()).bankAccount)
@@ -24,6 +30,7 @@ test('imported accounts are confirmed together, and a forged one is refused on t
   await page.getByRole('main').getByRole('link', { name: 'Import' }).click();
   const buffer = Buffer.from(`Supplier,IBAN\nBirch Supplies,${OLD}`);
   await page.getByLabel('Choose a file').setInputFiles({ name: 'accounts.csv', mimeType: 'text/csv', buffer });
+  await expect(page.getByText('told by mail')).toBeVisible();
   await press(page, 'Import 1 row');
   await expect(page.getByText('now wait for a second person')).toBeVisible();
 
@@ -44,6 +51,7 @@ test('imported accounts are confirmed together, and a forged one is refused on t
     `/incoming-invoices/${forged.id}`,
   );
   await expect(page.getByText('Another bank account')).toBeVisible();
+  await expect(page.getByText('Call the supplier on a number')).toBeVisible();
   await press(page, 'Enter account');
   await expect(page.getByRole('dialog').getByLabel('IBAN')).toHaveValue('BE68 5390 0754 7034');
   await press(page, 'Save account');

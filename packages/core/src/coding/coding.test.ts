@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { approvedPurchase, BEA, FAY } from '../../../../test/support/approved-purchase';
 import { money } from '../money/money';
+import { ownFigures } from '../reports/figures';
 import { codingRowsOf, codingsOf } from './invoice-coding';
 import { spread, total } from './row-arithmetic';
 
@@ -178,4 +179,12 @@ test('parts always add up, and each is within a minor unit of its share', () => 
       for (const [at, part] of parts.entries())
         expect(Math.abs(part - (whole * weights[at]) / total(weights))).toBeLessThanOrEqual(1);
     }
+});
+
+test('an order that states no tax uses its budget in full until its invoice is paid, and then without the tax', () => {
+  const order = coded();
+  order.invoice('1000', { recoverableTax: '159.66' });
+  expect(ownFigures(order.purchase())).toMatchObject({ ownSpent: 0, ownCommitted: 100_000 });
+  expect(order.pay('1000')).toBe('ok');
+  expect(ownFigures(order.purchase())).toMatchObject({ ownSpent: 84_034, ownCommitted: 0 });
 });

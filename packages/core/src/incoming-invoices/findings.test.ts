@@ -315,6 +315,7 @@ test('the supplier’s last invoice decides between two codes, and a credit note
   order.invoice('476', { invoiceNumber: 'R-1' });
   order.invoice('476', { invoiceNumber: 'R-2', recoverableTax: '76' });
   const credit = { creditNote: true, total: '-119', tax: '-19', taxRates: [taxed('19', '-100')] };
-  const taxOn = (invoiceNumber) => check(order, { ...credit, earlierInvoices: [{ invoiceNumber }] }).values.recoverableTax;
+  const taxOn = (invoiceNumber) =>
+    check(order, { ...credit, earlierInvoices: [{ invoiceNumber }] }).values.recoverableTax;
   expect([taxOn('R-1'), taxOn('R-2')]).toEqual([undefined, '-19.00']);
 });

@@ -15,7 +15,8 @@ export interface Recovery {
 
 const ALL: Recovery = { part: new Big(1), coversRate: () => true };
 
-const taxOf = (rates: readonly { tax: string | null }[]) => rates.reduce((sum, { tax }) => sum.plus(tax ?? 0), new Big(0));
+const taxOf = (rates: readonly { tax: string | null }[]) =>
+  rates.reduce((sum, { tax }) => sum.plus(tax ?? 0), new Big(0));
 
 /**
  * A company says that it recovers tax on the order, or by having a tax code for the rate. Tax at another rate, such as

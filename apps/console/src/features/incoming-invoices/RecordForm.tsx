@@ -132,7 +132,9 @@ export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDo
                 </SmallButton>
               }
             >
-              {t('bankAccounts.onInvoice', { iban: formatIban(accountToEnter.iban), name: payee.name })}
+              {invoice.findings.some(({ code }) => code === 'other_bank_account')
+                ? t('bankAccount.checkFirst')
+                : t('bankAccounts.onInvoice', { iban: formatIban(accountToEnter.iban), name: payee.name })}
             </Banner>
           )}
           {order && (

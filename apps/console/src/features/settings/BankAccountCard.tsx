@@ -1,5 +1,5 @@
 import { SimpleGrid, Stack } from '@mantine/core';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { CheckField, TextField } from '../../forms/fields';
 import { Card } from '../../ui/Card';
 import { t } from '../../ui/messages';
@@ -7,6 +7,8 @@ import type { SettingsControl } from './settings-form';
 
 export function BankAccountCard({ control }: { control: SettingsControl }) {
   const [iban, name, advises] = useWatch({ control, name: ['iban', 'name', 'remittanceAdvice'] });
+  // An error in a hidden field would stop the form from saving, and say nothing.
+  const { errors } = useFormState({ control, name: ['bic', 'accountHolder'] });
   return (
     <Card title={t('bankAccounts.form.title')}>
       <Stack gap={12}>
@@ -16,7 +18,7 @@ export function BankAccountCard({ control }: { control: SettingsControl }) {
           label={t('bankAccount.iban')}
           description={t('bankAccounts.ownHint')}
         />
-        {iban.trim() !== '' && (
+        {(iban.trim() !== '' || Boolean(errors.bic ?? errors.accountHolder)) && (
           <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
             <TextField
               control={control}

@@ -115,10 +115,7 @@ test('one click codes an e-invoice, and the supplier’s next invoice follows fi
   expect(lastRows(await finance.requests.recordInvoice(await another(), typed))).toEqual(['6820 V7 214.00 14.00']);
 
   const record = ({ id }, { id: requestId, version }) => finance.incomingInvoices.record(id, { requestId, version });
-  const [desk, manual] = [
-    await another({ amount: '476' }),
-    await another({ amount: '107', recoverableTax: '7' }),
-  ];
+  const [desk, manual] = [await another({ amount: '476' }), await another({ amount: '107', recoverableTax: '7' })];
   const shared = await add(undefined, {
     lines: [desk, manual].map(({ number }, at) => ({ ...lines[at], orderReference: number })),
   });

@@ -136,7 +136,14 @@ const isRemoval = ({ subject, after }: AuditEntry) =>
   (subject === 'exchange_rate' && after.rate === null);
 
 /** Deleting one of these takes a control away, or changes where invoices are booked. */
-const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule', 'bank_account', 'ledger_account', 'tax_code'] as const;
+const MISSED_IF_DELETED = [
+  'exchange_rate',
+  'cost_centre',
+  'review_rule',
+  'bank_account',
+  'ledger_account',
+  'tax_code',
+] as const;
 
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 
