@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { addDays, dayIn } from '@countersign/core';
 import { expect } from '@playwright/test';
-import { COMPANY } from '../../dev/sample/company';
 import { startThrowawaySample } from '../../dev/throwaway-sample';
 import { test as appTest } from '../support/app';
+import { press, rowsOf } from '../support/console';
 import { score } from './steps';
 
 const test = appTest.extend({
@@ -21,25 +20,23 @@ const TOUR = readFileSync(new URL('../../dev/README.md', import.meta.url), 'utf8
   .split(/\n(?=\d+\. )/)
   .map((step) => [...step.matchAll(/(\*\*|`)(.+?)\1/g)].map((match) => match[2]));
 
-const day = (daysFromToday) => addDays(dayIn(COMPANY.timeZone, Date.now()), daysFromToday);
-
 test('the sample company’s tour takes a purchase through all seven stages', async ({ company, openApp }) => {
   // The one story in which screens and sheets move as they do for most people.
   const open = () => openApp(null, '/', { reducedMotion: 'no-preference' });
   const [noor, maya] = [await open(), await open()];
+  const desk = await noor.page.context().newPage();
   const step = (number, follow) => test.step(`Step ${number}`, () => follow(...TOUR[number - 1]));
-  expect(TOUR).toHaveLength(8);
+  expect(TOUR).toHaveLength(10);
 
   await step(1, (email) => company.signIn(noor.page, email));
 
-  await step(2, async (newRequest, addLine, submit) => {
+  await step(2, async (newRequest, category, addLine, submit) => {
     await noor.press(newRequest);
-    await noor.fill({ Title: 'Torque screwdrivers', 'Needed by': day(30), Justification: 'For the new bench' });
     await expect(noor.button('Cost centre: CC-110 Operations')).toBeVisible();
-    await noor.pick('Category', 'Tooling');
+    await noor.pick('Category', category);
     await noor.press(addLine);
     await expect(noor.sheet.field('Description')).toBeFocused();
-    await noor.sheet.fill({ Description: 'Screwdriver', Quantity: '3', 'Estimated unit price': '250' });
+    await noor.sheet.fill({ Description: 'Torque screwdrivers', Quantity: '3', 'Estimated unit price': '250' });
     await noor.finish('Save line');
     await noor.press(submit);
     await noor.isAtStage('Pre-approval');
@@ -55,59 +52,77 @@ test('the sample company’s tour takes a purchase through all seven stages', as
     await maya.isAtStage('Offer');
   });
 
-  await step(4, async (addOffer) => {
-    for (const [supplier, amount] of Object.entries({ 'Calloway Tools': '720', 'Alder & Finch': '810' })) {
-      await noor.press(addOffer);
-      await noor.pick('Supplier', supplier);
-      await noor.fill({ Amount: amount, 'Lead time': '5', 'Valid until': day(14) });
-      await noor.press('Save offer');
-      await noor.sees(`${supplier} · €${amount}.00`);
-    }
+  await step(4, async (addOffer, supplier, amount) => {
+    await noor.press(addOffer);
+    await noor.pick('Supplier', supplier);
+    await noor.fill({ Amount: amount, 'Lead time': '5' });
+    await noor.press('Save offer');
+    await noor.sees(`${supplier} · €${amount}.00`);
   });
 
-  await step(5, async (selectOffer, finalApprove) => {
-    await maya.sees('Alder & Finch');
-    await maya.press(selectOffer);
-    await expect(maya.radio(/Calloway Tools/)).toContainText('Cheapest');
-    await maya.choose(/Calloway Tools/);
-    await maya.press(selectOffer);
-    await maya.isAtStage('Final approval');
-    await maya.decide(finalApprove);
+  await step(5, async (warning, selectAndApprove) => {
+    await maya.press(new RegExp(warning));
+    await maya.sees('The offer costs €900.00, against an estimate of €750.00.');
+    await expect(maya.page.getByRole('group', { name: 'Operations budget' })).toContainText('This request€900.00');
+    await maya.decide(selectAndApprove);
     await maya.isAtStage('Delivery');
   });
 
-  await step(6, async (recordDelivery, complete) => {
+  await step(6, async (recordDelivery, recordInvoice, sameAsOrder) => {
     await noor.press(recordDelivery);
-    await noor.choose(complete);
     await noor.press('Save delivery');
     await noor.isAtStage('Finance');
-  });
-
-  await step(7, async (recordInvoice, recordPayment) => {
     await noor.press(recordInvoice);
-    await noor.sheet.fill({ 'Invoice number': 'CT-1', 'Invoice amount': '720', 'Due date': day(14) });
+    await noor.sheet.fill({ 'Invoice number': 'CT-1' });
+    await noor.page.getByRole('checkbox', { name: sameAsOrder }).click();
     await noor.finish('Save invoice');
-    await noor.press(recordPayment);
-    await noor.sheet.press('Save payment');
-    await noor.finish('Confirm payment');
   });
 
-  await step(8, async (evaluate) => {
+  await step(7, async (_app, consolePath, incomingInvoices, recordAll) => {
+    await desk.setViewportSize({ width: 1440, height: 900 });
+    await desk.goto(company.url + consolePath);
+    await desk.getByRole('navigation').getByRole('link', { name: incomingInvoices }).click();
+    await press(desk, recordAll);
+    await expect(desk.getByText('3 invoices were recorded.')).toBeVisible();
+  });
+
+  await step(8, async (openInvoices, makeFile, downloadFile, confirmPayment) => {
+    const drawer = desk.getByRole('dialog');
+    await desk.getByRole('navigation').getByRole('link', { name: openInvoices }).click();
+    await desk.getByRole('checkbox', { name: 'Tick all on this page' }).check();
+    await press(desk, makeFile);
+    await expect(drawer).toContainText('Calloway Tools');
+    await desk.waitForTimeout(500);
+    const [download] = await Promise.all([desk.waitForEvent('download'), press(drawer, downloadFile)]);
+    expect(readFileSync(await download.path(), 'utf8')).toContain('CT-1');
+    await press(desk, confirmPayment);
+    await press(drawer, 'Confirm');
+    await expect(rowsOf(desk, 'In the file').filter({ hasText: 'CT-1' })).toContainText('Paid');
+  });
+
+  await step(9, async (evaluate) => {
     await noor.press(evaluate);
-    await score(noor, { Quality: 5, 'Delivery time': 4, Price: 4, Communication: 4 });
+    await score(noor, { 'All four': 4 });
     await noor.press(/^Save and close/);
-    await noor.sees(/^Done$/, /^Closed$/, /^€720\.00$/);
+    await noor.sees(/^Done$/, /^Closed$/, /^€900\.00$/);
     await expect(noor.timeline).toHaveText([
       /Submitted.*Noor Haddad/,
       /Pre-approved.*Maya Lindqvist/,
       /Offer added.*Noor Haddad.*Calloway Tools/,
-      /Offer added.*Noor Haddad.*Alder & Finch/,
       /Offer selected.*Maya Lindqvist.*Calloway Tools/,
       /Final approval given.*Maya Lindqvist/,
       /Delivered.*Noor Haddad/,
-      /Invoice recorded.*Noor Haddad.*€720\.00/,
-      /Payment recorded.*Noor Haddad.*€720\.00/,
-      /Supplier evaluated.*Noor Haddad.*4\.3 out of 5/,
+      /Invoice recorded.*Noor Haddad.*€900\.00/,
+      /Sent to bank.*Noor Haddad/,
+      /Payment recorded.*Noor Haddad.*€900\.00/,
+      /Supplier evaluated.*Noor Haddad.*4\.0 out of 5/,
     ]);
+  });
+
+  await step(10, async (language, german) => {
+    await press(desk, language);
+    await desk.getByRole('menuitem', { name: german }).click();
+    await expect(desk.getByRole('link', { name: 'Offene Rechnungen' })).toBeVisible();
+    await noor.sees('Verlauf');
   });
 });
