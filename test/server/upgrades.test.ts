@@ -193,6 +193,11 @@ test('a migration that would break a reference or leave a column unfilled change
     );
     expect(await everyRow(db)).toEqual(before);
   }
+  const later = { '998-broken': ({ convert }) => convert((old) => old.deleteFrom('suppliers').execute()) };
+  await expect(db.migrate({ ...FIRST_MIGRATIONS, ...later, '999-sound': async () => {} })).rejects.toThrow(
+    /998-broken( to 999-sound)? failed, and the data is as it was: (?=.*foreign key).*suppliers/,
+  );
+  expect(await everyRow(db)).toEqual(before);
   await expect(db.write(() => db.query.deleteFrom('suppliers').execute())).rejects.toThrow(/foreign key/i);
 });
 

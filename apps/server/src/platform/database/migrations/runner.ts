@@ -47,21 +47,26 @@ export async function checkReferences({ query, dialect }: Connection): Promise<v
   if (broken) throw new Error(`a foreign key of ${broken.table} refers to a row that ${broken.parent} does not have`);
 }
 
+const failureOf = (name: string, last?: string) => (cause: unknown) => {
+  const reason = reasonOf(cause);
+  const message = last ? t('migration.oneFailed', { name, last, reason }) : t('migration.failed', { name, reason });
+  throw new OperatorError(message, { cause });
+};
+
 /** Call it in `changeSchema`. With `tablesOnly` the tables stay empty, for rows that these migrations have already converted. */
 export async function runMigrations(db: Connection, wanted: Migrations, { tablesOnly = false } = {}): Promise<void> {
   const tools = schemaTools(db.query, db.dialect);
   if (tablesOnly) tools.convert = () => Promise.resolve();
   const done = await appliedMigrations(db, wanted);
   if (Object.keys(done).length === 0) await tools.createTable(HISTORY, { columns: { name: 'text' }, key: ['name'] });
-  for (const [name, migration] of pendingMigrations(done, wanted)) {
-    try {
-      await migration(tools);
-      await checkReferences(db);
-    } catch (cause) {
-      throw new OperatorError(t('migration.failed', { name, reason: reasonOf(cause) }), { cause });
-    }
+  const pending = pendingMigrations(done, wanted);
+  for (const [name, migration] of pending) {
+    await migration(tools).catch(failureOf(name));
     await sql`insert into ${sql.table(HISTORY)} (name) values (${name})`.execute(db.query);
   }
+  // On SQLite this reads every table, so it is done once for all the migrations.
+  const [first, ...later] = pending.map(([name]) => name);
+  if (first) await checkReferences(db).catch(failureOf(first, later.at(-1)));
 }
 
 /** Drops all that any migration has made. Call it in `changeSchema`. */
