@@ -8,7 +8,7 @@ import { inBatches } from '../../platform/database/tables/batches';
 import { t } from '../../platform/english';
 import { batchesOf } from '../../platform/event-loop-turns';
 import { msg } from '../../platform/messages';
-import { taskCounter } from '../../purchases/tasks/task-counts';
+import { readTaskCounts, taskCounter } from '../../purchases/tasks/task-counts';
 import { sameRows, type Discrepancy } from './discrepancy';
 
 type TotalsCheck = (db: Database, company: CompanySnapshot) => Promise<Discrepancy[]>;
@@ -42,9 +42,8 @@ const checkBudgetTotals: TotalsCheck = async (db, { currency }) => {
 const checkTaskCounts: TotalsCheck = async (db) => {
   const counter = taskCounter();
   for await (const tasks of inBatches<Row<'tasks'>>(db, 'tasks', ['requestSeq', 'position'])) counter.add(tasks);
-  const stored = await db.query.selectFrom('taskTallies').selectAll().execute();
-  const expected = counter.rows();
-  return sameRows(stored, expected) ? [] : [wrongTotals(db, 'taskTallies', expected)];
+  const expected = counter.rows().map((count) => ({ ...count, shard: 0 }));
+  return sameRows(await readTaskCounts(db), expected) ? [] : [wrongTotals(db, 'taskTallies', expected)];
 };
 
 const checkUnreadCounts: TotalsCheck = async (db) =>

@@ -1,25 +1,26 @@
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import type { Dialect } from '../../platform/database/dialects/dialect';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
 
-type TaskCount = Row<'taskTallies'>;
+type TaskCount = Omit<Row<'taskTallies'>, 'shard'>;
 type Counted = Pick<Row<'tasks'>, 'queue' | 'stage' | 'excludedId' | 'role' | 'tallied'>;
 
-const addToCounts = prepared((query, counts: Given<TaskCount[]>) =>
+const addToCounts = prepared((query, ownShard: Given<Dialect['shards']['own']>, counts: Given<TaskCount[]>) =>
   query
     .insertInto('taskTallies')
-    .values(counts)
+    .values(counts.map((count) => ({ ...count, shard: ownShard() })))
     .onConflict((conflict) =>
       conflict
-        .columns(['queue', 'excludedId', 'stage'])
+        .columns(['queue', 'excludedId', 'stage', 'shard'])
         .doUpdateSet({ requests: sql`"taskTallies".requests + excluded.requests` }),
     )
     .returningAll(),
 );
 
-const deleteCount = prepared((query, { queue, stage, excludedId }: Given<TaskCount>) =>
-  query.deleteFrom('taskTallies').where((eb) => eb.and({ queue, stage, excludedId })),
+const deleteShard = prepared((query, { queue, stage, excludedId, shard }: Given<Row<'taskTallies'>>) =>
+  query.deleteFrom('taskTallies').where((eb) => eb.and({ queue, stage, excludedId, shard })),
 );
 
 /** Counts tasks by queue and stage: once for everyone, and once more for the person who may not do them. */
@@ -59,5 +60,14 @@ export async function updateTaskCounts(
   counter.add(after);
   const differences = counter.rows();
   if (differences.length === 0) return;
-  for (const count of await addToCounts(db, differences)) if (count.requests === 0) await deleteCount(db, count);
+  for (const shard of await addToCounts(db, db.dialect.shards.own, differences))
+    if (shard.requests === 0) await deleteShard(db, shard);
+}
+
+/** All that are not zero. */
+export function readTaskCounts(db: Database): Promise<TaskCount[]> {
+  const key = ['queue', 'stage', 'excludedId', 'role'] as const;
+  const requests = sql<number>`sum(requests)`;
+  const shards = db.query.selectFrom('taskTallies');
+  return shards.select(key).select(requests.as('requests')).groupBy(key).having(requests, '<>', 0).execute();
 }

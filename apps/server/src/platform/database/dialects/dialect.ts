@@ -67,6 +67,11 @@ export interface Dialect {
   keepCopy?: (label: string) => Promise<void>;
   /** Holds a named lock until the transaction ends. Left out where writers already take turns. */
   lock?: (name: string, mode: 'exclusive' | 'shared') => RawBuilder<unknown>;
+  /**
+   * A running count is the sum of up to `count` rows, its shards. A write changes only its connection's `own` shard, so
+   * writes that run side by side seldom wait for the same row.
+   */
+  shards: { count: number; own: () => RawBuilder<number> };
   /** Kysely closes only a connection that it has used. */
   close?: () => void;
   /** Messages to every process on this database, this one included. */

@@ -8,6 +8,7 @@ import { postgresTrigrams } from './postgres-trigrams';
 
 const CHANNEL = 'countersign';
 const RECONNECT_MS = 1000;
+const SHARDS = 16;
 /** Every server shares this lock for as long as it listens. */
 const SERVING_LOCK = `hashtextextended('serving', 0)`;
 /** Without these, a connection to a machine that has vanished would wait for ever. */
@@ -111,6 +112,7 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       mode === 'shared'
         ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`
         : sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+    shards: { count: SHARDS, own: () => sql`pg_backend_pid() % ${sql.lit(SHARDS)}` },
     channel: listeningChannel(pool, server, log),
   };
 }

@@ -126,6 +126,7 @@ export function sqliteDialect(path: string): Dialect {
     afterFilling: () => [],
     isInUse: () => Promise.resolve(isOpenElsewhere(connection)),
     keepCopy: connection.memory ? undefined : (label) => copyDatabase(path, `${path}.${label}`),
+    shards: { count: 1, own: () => sql`0` },
     close() {
       opened?.close();
       connection.close();

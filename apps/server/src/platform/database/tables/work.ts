@@ -36,7 +36,7 @@ export interface WorkTables {
   };
   /** When a task came up, if that was not when its request entered the stage. `ruleId` is empty for none. */
   waitingSince: { requestSeq: number; action: TaskAction; ruleId: string; since: Instant };
-  /** Running counts of the tasks that differ only in their request. */
+  /** Running counts of the tasks that differ only in their request. A count is the sum of its shards. */
   taskTallies: {
     queue: string;
     stage: WorkingStage;
@@ -44,6 +44,7 @@ export interface WorkTables {
      * Empty in the row that counts all tasks. A row with a person's id counts those of them that the person may not do.
      */
     excludedId: string;
+    shard: number;
     role: Role | null;
     requests: number;
   };
@@ -101,6 +102,6 @@ export interface WorkTables {
     read: Bit;
     createdAt: Instant;
   };
-  /** Each person's unread count, and the notification up to which they have marked all as read. */
-  inboxes: { userId: string; unread: number; readUpTo: number };
+  /** Each person's unread count, as the sum of its shards. `readUpTo` is the last notification that they marked all as read, and is set at least in shard 0. */
+  inboxes: { userId: string; shard: number; unread: number; readUpTo: number };
 }
