@@ -60,6 +60,7 @@ test('a company moves from SQLite to this database and back, and carries on wher
     'requestSearchTexts',
     'requestSearchIndex',
     'requestSearchFileIndex',
+    'requestSearchStoppedIndex',
   ]);
 
   await second.serve();

@@ -1,8 +1,9 @@
 import { isStopped, type Purchase } from '../model/purchase';
 import { STAGES, STATUSES, type Stage, type Status } from '../model/stages-and-statuses';
 
-// Few requests are rejected or cancelled, and those never change again. The index holds a made-up word for the status and
-// the stage of each, so that a search among them need not go through every request that has a common word.
+// Few requests are rejected or cancelled, and those never change again. They have a search index of their own, so that a
+// search among them need not go through every request that has a common word. It holds a made-up word for the status and
+// the stage of each.
 
 const statusTag = (status: Status) => `qx${STATUSES.indexOf(status)}`;
 const stageTag = (stage: Stage) => `xq${STAGES.indexOf(stage)}`;

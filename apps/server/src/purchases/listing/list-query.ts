@@ -60,9 +60,10 @@ type StateFilter = Partial<Bindable<State>>;
 const allOf = (...conditions: unknown[]) => sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
 const unionOf = (selects: RawBuilder<unknown>[]) => sql.join(selects, sql` union all `);
 
+/** With a bare parameter, SQLite plans the query anew on every run, to see if the index of approved requests fits. */
 const isIn = ({ status, stage }: StateFilter, table = 'requests') =>
   allOf(
-    status !== undefined && sql`${sql.table(table)}.status = ${status}`,
+    status !== undefined && sql`${sql.table(table)}.status = cast(${status} as text)`,
     stage !== undefined && sql`${sql.table(table)}.stage = ${stage}`,
   );
 
@@ -135,7 +136,8 @@ function firstPagesOfSearch(query: Query, condition?: RawBuilder<unknown>) {
   const { search, useSearchIndex, scope, withFiles, sampleAfter: after, before, changed, limit } = query;
   if (!search || !useSearchIndex) return [];
   const where = allOf(sql`requests.seq = candidates.seq`, isIn(query), isVisible(scope));
-  return (withFiles ? Object.values(SEARCH_INDEXES) : [SEARCH_INDEXES.requests]).map((index) => {
+  const ofTexts = search.amongStopped ? SEARCH_INDEXES.stopped : SEARCH_INDEXES.requests;
+  return (withFiles ? [ofTexts, SEARCH_INDEXES.fileNames] : [ofTexts]).map((index) => {
     const pages = search.findCandidates(index, search.indexPatterns, { after, before }).map((candidates) => {
       const from = sql`${candidates} as candidates cross join requests`;
       return firstPageOf({ from, where, seqColumn: 'candidates.seq', isSearchIndex: true }, query, condition);

@@ -14,9 +14,14 @@ const FEW_REQUESTS = 500;
 const FEW_ROUTINGS = 500;
 /** Checking one of the index's candidates takes as long as reading this many requests of a list. */
 const CANDIDATE_COST = 4;
-/** For someone who sees this share of all requests, a few hundred matches are enough to fill a page. */
-const LARGE_SHARE = 0.1;
 const SAMPLED_MATCHES = 20;
+/**
+ * `sampled` is how many of a person's requests are read to measure their list. For someone whose list has `largeShare`
+ * of all requests, a few hundred matches are enough to fill a page.
+ */
+const AMONG_ALL = { sampled: 200, largeShare: 0.1 };
+/** Their index holds about a tenth of all requests. Choosing it wrongly costs little, so a rougher guess will do. */
+const AMONG_STOPPED = { sampled: 40, largeShare: 0.01 };
 
 const STATES = STATUSES.flatMap((status) => STAGES_BY_STATUS[status].map((stage) => ({ status, stage })));
 
@@ -53,9 +58,10 @@ async function isIndexQuicker(db: Database, list: ListQuery, search: Search): Pr
   // A buyer, for one, sees most requests but few of the rejected ones.
   const seesMost = list.scope.reaches.length >= (searchTagsFor(list).length > 0 ? REACHES.length : 1);
   if (seesMost && !(list.changed && (list.status ?? list.stage))) return true;
-  const listed = await estimate(db, { ...list, states, limit: 200 });
+  const { sampled, largeShare } = search.amongStopped ? AMONG_STOPPED : AMONG_ALL;
+  const listed = await estimate(db, { ...list, states, limit: sampled });
   if (listed.length <= FEW_REQUESTS) return false;
-  if (listed.share >= LARGE_SHARE) return true;
+  if (listed.share >= largeShare) return true;
 
   const { before, withFiles } = list;
   const scope = { ...list.scope, departmentKeys: [], routedTo: [], reaches: REACHES };

@@ -16,10 +16,10 @@ import type { SearchText } from '../../platform/database/tables/search';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import type { Reaction } from '../services';
 
-// Keeps up to date what `search.ts` reads: each request's search text, a trigram index of those texts, and another of the
-// names of each request's files.
+// Keeps up to date what `search.ts` reads: each request's search text, a trigram index of those texts, a second for
+// only the rejected and cancelled requests, and a third of the names of each request's files.
 
-export const SEARCH_INDEXES = { requests: 'requestSearchIndex', fileNames: 'requestSearchFileIndex' };
+export const SEARCH_INDEXES = { requests: 'requestSearchIndex', stopped: 'requestSearchStoppedIndex', fileNames: 'requestSearchFileIndex' };
 
 function writerOf(index: string) {
   const write = prepared((_, put: Given<TrigramIndex['put']>, rows: Given<SearchText[]>) => put(index, rows));
@@ -29,6 +29,7 @@ function writerOf(index: string) {
 }
 
 const indexTexts = writerOf(SEARCH_INDEXES.requests);
+const indexStoppedTexts = writerOf(SEARCH_INDEXES.stopped);
 const indexFileNames = writerOf(SEARCH_INDEXES.fileNames);
 
 const storedText = prepared((query, seq: Given<number>) =>
@@ -42,16 +43,21 @@ const storeTexts = prepared((query, texts: Given<SearchText[]>) =>
     .onConflict((conflict) => conflict.column('seq').doUpdateSet((eb) => ({ text: eb.ref('excluded.text') }))),
 );
 
-async function saveTexts(db: Database, texts: (SearchText & Pick<Purchase, 'status' | 'stage'>)[]): Promise<void> {
+type RequestText = SearchText & Pick<Purchase, 'status' | 'stage'>;
+
+async function saveTexts(db: Database, texts: RequestText[]): Promise<void> {
   await storeTexts(
     db,
     texts.map(({ seq, text }) => ({ seq, text })),
   );
-  await indexTexts(
-    db,
-    texts.map((request) => ({ seq: request.seq, text: withSearchTags(request.text, request) })),
-  );
+  await indexTexts(db, texts);
 }
+
+const indexStopped = (db: Database, texts: RequestText[]) =>
+  indexStoppedTexts(
+    db,
+    texts.filter(isStopped).map((request) => ({ seq: request.seq, text: withSearchTags(request.text, request) })),
+  );
 
 export function searchTextOf(purchase: Purchase, data: RuleData): string {
   const supplierId = findSelectedOffer(purchase)?.supplierId;
@@ -67,10 +73,10 @@ export function searchTextOf(purchase: Purchase, data: RuleData): string {
 
 /** Most changes leave the text as it is, and then nothing is written. */
 export const indexForSearch: Reaction = async ({ db }, { seq, purchase, data, event }) => {
-  const text = searchTextOf(purchase, data);
+  const request = { seq, text: searchTextOf(purchase, data), status: purchase.status, stage: purchase.stage };
   const [stored] = await storedText(db, seq);
-  const { status, stage } = purchase;
-  if (stored?.text !== text || isStopped(purchase)) await saveTexts(db, [{ seq, text, status, stage }]);
+  if (stored?.text !== request.text) await saveTexts(db, [request]);
+  await indexStopped(db, [request]);
   if (event?.files) await indexFileNames(db, [{ seq, text: purchase.files.map(({ name }) => fold(name)).join(' ') }]);
 };
 
@@ -111,6 +117,7 @@ async function rebuildTexts(db: Database, seqs: number[]): Promise<void> {
     }),
   }));
   await saveTexts(db, texts);
+  await indexStopped(db, texts);
 }
 
 /** Indexes requests anew from their stored records. A few hundred at once are much quicker than one by one. */

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { fileForm } from '../../../../../test/support/sample-files';
 import { APPROVE, ids, listed, RETURN, startStory } from '../../../../../test/support/stories';
 import { search } from '../../platform/database/migrations/016-search';
+import { stoppedSearch } from '../../platform/database/migrations/035-shards-and-search';
 import { schemaTools } from '../../platform/database/migrations/tools';
 import { indexRequest } from './search-index';
 
@@ -12,7 +13,8 @@ test('the app, the console and Files find a request by the same words, also afte
   const fileIds = [(await requester.files.upload(fileForm({ name: 'Floor plan.pdf' }))).id];
   const request = { title: 'Standing desk, oak', lines: [line('Motor frame')], fileIds };
   const desk = await invoice(await delivered({ request }), '1000', { invoiceNumber: 'RE 88/B' });
-  await submitted({ request: { title: 'Oak shelf' } });
+  const shelf = await submitted({ request: { title: 'Oak shelf' } });
+  await requester.requests.cancel(shelf, {});
 
   async function expectTheSame() {
     const found = ['oak desk', 'PR-2031-1', 'rita desk', 'BIRCH', 'frame oak', 're88/b', '88/b re', 'k, 8'];
@@ -26,16 +28,17 @@ test('the app, the console and Files find a request by the same words, also afte
     }
     expect(ids((await admin.files.list({ q: 'plan floor' })).items)).toEqual(fileIds);
     expect(await listed(admin, { q: 'plan floor' })).toEqual([]);
+    expect(await listed(admin, { q: 'oak', status: 'cancelled' })).toEqual([shelf.id]);
   }
   await expectTheSame();
 
   const { db } = services;
   const texts = () => db.query.selectFrom('requestSearchTexts').selectAll().orderBy('seq').execute();
   const before = await texts();
-  const tables = ['requestSearchTexts', 'requestSearchIndex', 'requestSearchFileIndex'];
+  const tables = ['requestSearchTexts', 'requestSearchIndex', 'requestSearchFileIndex', 'requestSearchStoppedIndex'];
   async function upgrade() {
     for (const table of tables) await db.query.schema.dropTable(table).execute();
-    await search(schemaTools(db.query, db.dialect));
+    for (const migrate of [search, stoppedSearch]) await migrate(schemaTools(db.query, db.dialect));
   }
   async function rebuild() {
     for (const table of tables) await db.query.deleteFrom(table).execute();

@@ -15,6 +15,8 @@ import type { Bindable } from '../../platform/database/prepared';
 export interface Search {
   textPatterns: Patterns;
   indexPatterns: Patterns;
+  /** It uses the index of the rejected and cancelled requests. */
+  amongStopped: boolean;
   findCandidates: TrigramIndex['find'];
 }
 
@@ -29,6 +31,7 @@ export function searchFor(
   return {
     textPatterns: likePatterns(words),
     indexPatterns: trigramIndex.patterns([...tags.map((tag) => [tag]), ...trigramTerms(words)]),
+    amongStopped: tags.length > 0,
     findCandidates: trigramIndex.find,
   };
 }

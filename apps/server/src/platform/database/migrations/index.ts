@@ -32,7 +32,7 @@ import { bankStatements } from './031-bank-statements';
 import { coding } from './032-coding';
 import { ledger } from './033-ledger';
 import { languages } from './034-languages';
-import { countShards } from './035-count-shards';
+import { shardsAndSearch } from './035-shards-and-search';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -70,5 +70,5 @@ export const MIGRATIONS: Migrations = {
   '032-coding': coding,
   '033-ledger': ledger,
   '034-languages': languages,
-  '035-count-shards': countShards,
+  '035-shards-and-search': shardsAndSearch,
 };
