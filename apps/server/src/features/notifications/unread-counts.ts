@@ -10,7 +10,10 @@ import { found } from '../../platform/http/refused';
 const unreadCountOf = prepared((query, userId: Given<string>) =>
   query
     .selectFrom('inboxes')
-    .select([sql<number>`coalesce(sum(unread), 0)`.as('unread'), sql<number>`coalesce(max("readUpTo"), 0)`.as('readUpTo')])
+    .select([
+      sql<number>`coalesce(sum(unread), 0)`.as('unread'),
+      sql<number>`coalesce(max("readUpTo"), 0)`.as('readUpTo'),
+    ])
     .where('userId', '=', userId),
 );
 
@@ -55,7 +58,12 @@ export async function storeNotifications(
 
 /** Waits for the writes that are changing a person's count, and keeps others out. */
 async function lockCount(db: Database, userId: string): Promise<void> {
-  const shards = Array.from({ length: db.dialect.shards.count }, (_, shard) => ({ userId, shard, unread: 0, readUpTo: 0 }));
+  const shards = Array.from({ length: db.dialect.shards.count }, (_, shard) => ({
+    userId,
+    shard,
+    unread: 0,
+    readUpTo: 0,
+  }));
   await db.query.insertInto('inboxes').values(shards).onConflict(adding).execute();
 }
 

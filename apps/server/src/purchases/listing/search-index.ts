@@ -19,7 +19,11 @@ import type { Reaction } from '../services';
 // Keeps up to date what `search.ts` reads: each request's search text, a trigram index of those texts, a second for
 // only the rejected and cancelled requests, and a third of the names of each request's files.
 
-export const SEARCH_INDEXES = { requests: 'requestSearchIndex', stopped: 'requestSearchStoppedIndex', fileNames: 'requestSearchFileIndex' };
+export const SEARCH_INDEXES = {
+  requests: 'requestSearchIndex',
+  stopped: 'requestSearchStoppedIndex',
+  fileNames: 'requestSearchFileIndex',
+};
 
 function writerOf(index: string) {
   const write = prepared((_, put: Given<TrigramIndex['put']>, rows: Given<SearchText[]>) => put(index, rows));
