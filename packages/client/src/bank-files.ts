@@ -22,7 +22,7 @@ export function bankFileCalls({ call, endpoint }: Transport) {
     confirm: (id: string, data: core.ConfirmBankFileInput, once?: Idempotent) =>
       change(pathTo(id, '/confirm'), data, once),
     cancel: (id: string, data: core.CommentInput, once?: Idempotent) => change(pathTo(id, '/cancel'), data, once),
-    markReturned: (id: string, endToEndId: string, data: core.CommentInput, once?: Idempotent) =>
+    markReturned: (id: string, endToEndId: string, data: core.ReturnTransferInput, once?: Idempotent) =>
       change(pathTo(id, `/transfers/${encodeURIComponent(endToEndId)}/return`), data, once),
   };
 }

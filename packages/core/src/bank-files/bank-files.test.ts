@@ -140,6 +140,21 @@ test.each(['R-1', 'r 001', 'RE/1', 'X-77'])('what the bank has paid enters no ot
   expect([order.send(1), order.settle('returned'), order.send(1)]).toEqual(['paid_by_bank', 'ok', 'ok']);
 });
 
+test('a voided payment of the bank still uses up the order, until it is recorded again or never left', () => {
+  const order = withInvoices(['600', '400']);
+  order.send(0);
+  order.settle('paid');
+  order.voidPayment(0);
+  expect([order.send(1), order.settle('cancelled'), order.voidInvoice(0)]).toEqual(['ok', 'ok', 'ok']);
+  order.invoice('599', { invoiceNumber: 'X-77' });
+  expect([order.send(2), order.settle('failed', 'T1'), order.send(2)]).toEqual(['paid_by_bank', 'ok', 'ok']);
+
+  const other = withInvoices(['600', '400']);
+  other.send(0);
+  other.settle('paid');
+  expect([other.voidPayment(0), other.pay('600'), other.send(1)]).toEqual(['ok', 'ok', 'ok']);
+});
+
 test('on another request it enters a file only once the supplier has refunded it, or as another order’s share', () => {
   const [first, second] = [withInvoices(['1000']), withInvoices(['1000'])];
   const onSecond = (fields) =>

@@ -1,5 +1,5 @@
 export * from './file-rules';
-export * from './paid-before';
+export { paidAndVoided } from './paid-before';
 export * from './plan-transfers';
 export type { StructuredReference } from './references';
 export * from './schemas';

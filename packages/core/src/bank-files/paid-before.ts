@@ -1,13 +1,15 @@
 import { msg } from '@countersign/messages';
 import type { Instant } from '../calendar';
 import { isSameInvoice, type RecordedInvoice } from '../finance/duplicate-invoices';
-import { itemOf, notVoided, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, notVoided, type Invoice, type Payment, type Purchase } from '../model/purchase';
 import { refuse, type CheckResult } from '../refusal';
 
 /** An invoice that was voided after the bank had paid it. The supplier still has the money. */
 export interface VoidedPaidInvoice extends RecordedInvoice {
   voidedAt: Instant;
 }
+
+const totalOf = (payments: readonly Payment[]) => payments.reduce((total, { amount }) => total + amount.minor, 0);
 
 /** It leaves out an invoice whose money the supplier has refunded since it was voided. A refund counts only once. */
 export function paidAndVoided({ number, invoices, payments, transferItems }: Purchase): VoidedPaidInvoice[] {
@@ -21,10 +23,21 @@ export function paidAndVoided({ number, invoices, payments, transferItems }: Pur
     .sort((one, other) => other.voidedAt - one.voidedAt)
     .filter(({ voidedAt, paid }) => {
       const since = refunds.filter(({ recordedAt }) => recordedAt >= voidedAt);
-      const cameBack = -since.reduce((total, { amount }) => total + amount.minor, used) >= paid.minor;
+      const cameBack = -totalOf(since) - used >= paid.minor;
       if (cameBack) used += paid.minor;
       return !cameBack;
     });
+}
+
+/** What the bank has paid on payments that were voided since and not recorded again, in minor units. */
+export function paidButNotRecorded({ payments, transferItems }: Purchase): number {
+  const byBank = new Set(transferItems.flatMap(({ status, paymentId }) => (status === 'paid' ? paymentId : [])));
+  const voided = payments.filter(({ id, voidedAt }) => byBank.has(id) && voidedAt !== null);
+  const since = Math.min(...voided.map(({ voidedAt }) => voidedAt ?? Infinity));
+  const again = notVoided(payments).filter(
+    ({ id, amount, recordedAt }) => !byBank.has(id) && amount.minor > 0 && recordedAt >= since,
+  );
+  return Math.max(0, totalOf(voided) - totalOf(again));
 }
 
 function entersAgain(invoice: RecordedInvoice, paid: VoidedPaidInvoice): boolean {

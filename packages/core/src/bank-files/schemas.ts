@@ -1,6 +1,7 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { InvoiceIds } from '../finance/input-schemas';
+import { CommentInput } from '../model/action-inputs';
 import { NumberedRequest } from '../model/timeline';
 import { TRANSFER_STATUSES } from '../model/vocabulary';
 import { BatchItem, BatchRefusal } from '../schemas/batches';
@@ -38,6 +39,13 @@ export const ConfirmBankFileInput = z.object({
     .describe('The `endToEndId` of each transfer that the bank did not make. Its invoices are open again.'),
 });
 export type ConfirmBankFileInput = z.infer<typeof ConfirmBankFileInput>;
+
+export const ReturnTransferInput = CommentInput.extend({
+  neverPaid: field.flag
+    .optional()
+    .describe('It was confirmed by mistake. If a statement shows its debit later, that is recorded and raises an alert.'),
+});
+export type ReturnTransferInput = z.infer<typeof ReturnTransferInput>;
 
 const ByHandReason = z.enum(['currency', 'country', 'qr_account', 'no_bic', 'no_address', 'name', 'amount']);
 export type ByHandReason = z.infer<typeof ByHandReason>;

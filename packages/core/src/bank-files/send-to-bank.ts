@@ -1,14 +1,14 @@
 import { msg } from '@countersign/messages';
 import type { Day } from '../calendar';
-import { proposePayment } from '../finance/payable';
-import type { ActionContext } from '../model/action-context';
+import { payableOf, proposePayment } from '../finance/payable';
+import type { ActionContext, RuleData } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import { isApproved, itemOf, type Invoice, type Purchase, type TransferItem } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import { sum, toAmount, type Money } from '../money/money';
-import { invalid, refuse, type Refusal } from '../refusal';
+import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { shortened } from '../shortened';
-import { checkNotPaidBefore, type VoidedPaidInvoice } from './paid-before';
+import { checkNotPaidBefore, paidButNotRecorded, type VoidedPaidInvoice } from './paid-before';
 import type { BankFilePayment } from './schemas';
 
 export interface InvoiceToSend {
@@ -16,6 +16,16 @@ export interface InvoiceToSend {
   /** What is transferred: all that is outstanding on the invoice, less the discount. */
   amount: Money;
   discount: Money;
+}
+
+/** Voiding a payment brings no money back, so it makes no room for another invoice either. */
+function checkRoomAfterVoiding(purchase: Purchase, data: RuleData, toSend: readonly InvoiceToSend[]): CheckResult {
+  const minor = paidButNotRecorded(purchase);
+  if (minor === 0) return undefined;
+  const { amount } = payableOf(purchase, data);
+  const settled = toSend.reduce((total, each) => total + each.amount.minor + each.discount.minor, minor);
+  if (settled <= amount.minor) return undefined;
+  return refuse('paid_by_bank', { message: msg('bankFile.paymentVoided', { amount: { ...amount, minor } }) });
 }
 
 /** What a bank file pays on these invoices. One that may not go in keeps its whole request out. */
@@ -34,7 +44,8 @@ export function invoicesToSend(
     amount,
     discount: discounts.find((each) => each.invoiceId === invoiceId)?.amount ?? { ...amount, minor: 0 },
   }));
-  return toSend.map(({ invoice }) => checkNotPaidBefore(purchase, invoice, paidAndVoided)).find(Boolean) ?? toSend;
+  const paidBefore = toSend.map(({ invoice }) => checkNotPaidBefore(purchase, invoice, paidAndVoided)).find(Boolean);
+  return paidBefore ?? checkRoomAfterVoiding(purchase, data, toSend) ?? toSend;
 }
 
 export const totalSent = (items: readonly { amount: Money }[], { currency }: Money) =>

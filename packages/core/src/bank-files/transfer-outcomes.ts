@@ -17,7 +17,7 @@ export type TransferOutcome = { endToEndId: string } & (
 const FOLLOWS: Record<TransferOutcome['status'], readonly TransferStatus[]> = {
   paid: ['sent', 'cancelled', 'failed'],
   cancelled: ['sent'],
-  failed: ['sent'],
+  failed: ['sent', 'paid'],
   returned: ['sent', 'paid', 'cancelled', 'failed'],
 };
 
@@ -54,7 +54,7 @@ function paid(
 
 /**
  * The steps that a transfer's outcome takes on one of its purchases, in order. There are none if it is no news.
- * Money that came back voids its payment, which opens the invoices again.
+ * Money that came back, or never left after all, voids its payment, which opens the invoices again.
  */
 export function settleTransfer(context: ActionContext, outcome: TransferOutcome): Change[] {
   const { purchase } = context;

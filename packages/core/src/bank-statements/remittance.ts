@@ -16,7 +16,7 @@ export interface RemittanceLine {
 function wasPaidBefore({ payments, transferItems }: Purchase, payment: Payment, invoiceId: string): boolean {
   const isTransfer = ({ id }: Payment) => transferItems.some(({ paymentId }) => paymentId === id);
   const cameBack = ({ id }: Payment) =>
-    transferItems.some(({ paymentId, status }) => paymentId === id && status === 'returned');
+    transferItems.some(({ paymentId, status }) => paymentId === id && status !== 'paid');
   return (
     !isTransfer(payment) &&
     payments.some((other) => other.voidedAt !== null && other.invoiceIds.includes(invoiceId) && !cameBack(other))

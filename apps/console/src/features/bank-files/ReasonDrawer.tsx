@@ -1,7 +1,7 @@
-import { CommentInput, mayBeAtBank, type BankFile, type BankTransfer } from '@countersign/core';
+import { mayBeAtBank, ReturnTransferInput, type BankFile, type BankTransfer } from '@countersign/core';
 import { mdiCancel, mdiUndoVariant } from '@mdi/js';
 import { FormDrawer } from '../../forms/FormDrawer';
-import { TextField } from '../../forms/fields';
+import { CheckField, TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
 import { Banner } from '../../ui/Banner';
@@ -21,7 +21,7 @@ export function ReasonDrawer({ file, transfer, onClose }: Props) {
   const step = transfer ? 'return' : 'cancel';
   const record = useRecordOnce(t(`bankPage.${step}.done`), onClose);
   const form = useSavingForm({
-    schema: CommentInput,
+    schema: ReturnTransferInput,
     values: { comment: '' },
     save: (input) =>
       record(input, (once) =>
@@ -49,6 +49,7 @@ export function ReasonDrawer({ file, transfer, onClose }: Props) {
         label={t(needsReason ? `bankPage.${step}.reason` : 'bankPage.cancel.optionalReason')}
         first
       />
+      {transfer && <CheckField control={form.control} name="neverPaid" label={t('bankPage.return.neverPaid')} />}
     </FormDrawer>
   );
 }

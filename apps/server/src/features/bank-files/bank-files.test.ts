@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isValidIban } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { banking, ibanOf, OWN_ACCOUNT, textsOf, validateWithIsoSchema } from '../../../../../test/support/bank-files';
+import { statements } from '../../../../../test/support/bank-statements';
+import { debitOf } from '../../../../../test/support/camt';
 import { mailsAfter } from '../../../../../test/support/daily-mails';
 import { invoicing } from '../../../../../test/support/incoming-invoices';
 import { hasIsoSchema } from '../../../../../test/support/programs';
@@ -179,13 +181,40 @@ test('cancelling a file that may be at the bank needs a reason, and two files ne
   expect((await send(await again(second))).refused).toEqual([]);
 });
 
+test('a transfer that was confirmed by mistake is recorded, with an alert, if the bank then pays it', async () => {
+  const company = await startBanking();
+  const { finance, services, invoiced, send, confirm, again } = company;
+  const request = await invoiced();
+  const { id, transfers } = await confirm(await send(request));
+  const undone = await finance.bankFiles.markReturned(id, transfers[0].endToEndId, { ...BECAUSE, neverPaid: true });
+  expect(undone.transfers).toMatchObject([{ status: 'failed', paidOn: null }]);
+  const second = await send(await again(request));
+
+  expect((await statements(company).read(transfers.map(debitOf))).paid.invoices).toBe(1);
+  expect((await finance.bankStatements.alerts()).items).toMatchObject([{ fileId: id, alsoIn: [{ id: second.id }] }]);
+  expect([await findingsIn(services), (await rebuild(services)).repaired]).toEqual([[], 0]);
+});
+
+test('the administrators hear of an unconfirmed file once nobody is left in finance', async () => {
+  const company = await startBanking();
+  await company.send(await company.invoiced());
+  const isTold = async (days) => (await mailsAfter(company, days)).Ada?.some((line) => line.startsWith('Bank files'));
+  expect(await isTold(3)).not.toBe(true);
+  await company.admin.users.update(company.finance.id, { roles: ['requester'] });
+  expect(await isTold(1)).toBe(true);
+});
+
 test('an invoice that the bank has paid enters no file on another request, until the money comes back', async () => {
-  const { finance, services, delivered, invoice, send, confirm, again } = await startBanking();
+  const { finance, services, delivered, invoice, from, send, confirm, again } = await startBanking();
   const wrong = await invoice(await delivered(), '1000', { invoiceNumber: 'RE-0042' });
   const { id, transfers } = await confirm(await send(wrong));
   await finance.requests.voidInvoice(await again(wrong), wrong.finance.invoices[0].id, BECAUSE);
   const right = await invoice(await delivered(), '1000', { invoiceNumber: 're 42' });
   await expect(send(right)).rejects.toThrow(`The bank has already paid invoice RE-0042 on ${wrong.number}`);
+  const twin = await invoice(await delivered(await from('Birch Ltd', { iban: ibanOf(1) })), '1000', {
+    invoiceNumber: 'RE-0042',
+  });
+  await expect(send(twin)).rejects.toThrow('The bank has already paid');
 
   await finance.bankFiles.markReturned(id, transfers[0].endToEndId, BECAUSE);
   expect((await again(wrong)).finance).toMatchObject({ paid: '0.00', outstanding: '0.00' });

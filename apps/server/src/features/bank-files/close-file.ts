@@ -7,6 +7,7 @@ import {
   type BankFile,
   type CommentInput,
   type ConfirmBankFileInput,
+  type ReturnTransferInput,
   type TransferOutcome,
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
@@ -46,11 +47,11 @@ export const cancelling =
   };
 
 export const returning =
-  (endToEndId: string, { comment }: CommentInput): Report =>
+  (endToEndId: string, { comment, neverPaid }: ReturnTransferInput): Report =>
   ({ transfers }) => {
     const { status } = found(transfers.find((transfer) => transfer.endToEndId === endToEndId));
     enforce(status === 'paid' ? checkReturnReason(comment) : refuse('transfer_not_paid'));
-    return { outcomes: [{ endToEndId, status: 'returned', comment }] };
+    return { outcomes: [{ endToEndId, status: neverPaid ? 'failed' : 'returned', comment }] };
   };
 
 /** Records it, unless the call repeats an earlier one, and gives the file. */

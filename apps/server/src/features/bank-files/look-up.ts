@@ -23,19 +23,32 @@ async function withTwins<Found extends { supplierId: string | null }>(
   return (supplierId: string) => merged.get(supplierId) ?? [];
 }
 
-/** The invoices of each supplier that were voided after the bank had paid them. */
-export async function voidedPaidInvoices(db: Database, caller: Caller, supplierIds: readonly string[]) {
+/**
+ * The invoices of each supplier that were voided after the bank had paid them. Money that went to the supplier's account
+ * counts too, since the same company may be in the list twice without a tax number.
+ */
+export async function voidedPaidInvoices(
+  db: Database,
+  caller: Caller,
+  supplierIds: readonly string[],
+  accounts: ReadonlyMap<string, { iban: string }>,
+) {
   const voided = await db.query
     .selectFrom('invoices')
     .crossJoin('transferItems as items')
+    .crossJoin('bankTransfers as transfers')
     .whereRef('items.requestSeq', '=', 'invoices.requestSeq')
     .whereRef('items.invoiceId', '=', 'invoices.id')
-    .select(['invoices.requestSeq', 'supplierId'])
+    .whereRef('transfers.endToEndId', '=', 'items.endToEndId')
+    .select(['invoices.requestSeq', 'invoices.supplierId', 'iban'])
     .where('voidedAt', 'is not', null)
-    .where('status', '=', 'paid')
+    .where('items.status', '=', 'paid')
     .execute();
-  const voidedOf = await withTwins(db, supplierIds, voided);
-  const seqsOf = (supplierId: string) => [...new Set(voidedOf(supplierId).map(({ requestSeq }) => requestSeq))];
+  const [voidedOf, paidTo] = [await withTwins(db, supplierIds, voided), groupBy(voided, ({ iban }) => iban)];
+  function seqsOf(supplierId: string) {
+    const found = [...voidedOf(supplierId), ...(paidTo.get(accounts.get(supplierId)?.iban ?? '') ?? [])];
+    return [...new Set(found.map(({ requestSeq }) => requestSeq))];
+  }
   const requests = await loadApproved(db, caller, 'seq', [...new Set(supplierIds)].flatMap(seqsOf));
   const bySeq = new Map(requests.map(({ seq, purchase }) => [seq, paidAndVoided(purchase)]));
   return (supplierId: string) => seqsOf(supplierId).flatMap((seq) => bySeq.get(seq) ?? []);

@@ -5,6 +5,7 @@ import { claimKey } from '../../company/idempotency';
 import { groupBy } from '../../platform/collections';
 import { insertInto } from '../../platform/database/prepared';
 import { bit, type Row } from '../../platform/database/tables';
+import { inTurns } from '../../platform/event-loop-turns';
 import { Refused } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import { msg } from '../../platform/messages';
@@ -67,7 +68,7 @@ async function storeFile(
 
   const sealed = { id, messageId, executeOn, sha256: fileDigest(file, rows) };
   const sent = transfers.flatMap(({ items, endToEndId }) => items.map((item) => ({ ...item, endToEndId })));
-  for (const [request, items] of groupBy(sent, (item) => item.request))
+  for await (const [request, items] of inTurns(groupBy(sent, (item) => item.request)))
     await commitChange(services, request, sendToBank(request, sealed, items));
 }
 

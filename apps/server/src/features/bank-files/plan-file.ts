@@ -34,7 +34,7 @@ async function chooseInvoices(db: Database, caller: Caller, { executeOn, payment
   const requests = new Map(loaded.map((request) => [request.purchase.id, request]));
   const supplierIds = loaded.map(({ purchase }) => selectedOffer(purchase).supplierId);
   const accounts = await confirmedAccounts(db, supplierIds);
-  const voidedOf = await voidedPaidInvoices(db, caller, supplierIds);
+  const voidedOf = await voidedPaidInvoices(db, caller, supplierIds, accounts);
   const seqs = loaded.map(({ seq }) => seq);
   const references = await paymentReferences(db, seqs);
 

@@ -108,7 +108,7 @@ export function bankFileRoutes(app: Http, services: Services): void {
     '/bank-files/:id/transfers/:endToEndId/return',
     {
       onRequest: finance,
-      schema: { ...onOne, params: ById.extend({ endToEndId: z.string() }), body: core.CommentInput },
+      schema: { ...onOne, params: ById.extend({ endToEndId: z.string() }), body: core.ReturnTransferInput },
     },
     ({ caller, params: { id, endToEndId }, headers, body }) =>
       recordOutcomes(services, caller, id, onceOf(headers, `${id}/return`), returning(endToEndId, body)),

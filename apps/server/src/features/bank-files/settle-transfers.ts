@@ -3,6 +3,7 @@ import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
+import { inTurns } from '../../platform/event-loop-turns';
 import { commitChange } from '../../purchases/actions/transactions';
 import type { WriteServices } from '../../purchases/services';
 import { loadApproved } from './transactions';
@@ -46,18 +47,16 @@ export async function settleTransfers(
   for (const outcome of outcomes) {
     const [stored] = await transferById(db, outcome.endToEndId);
     if (!stored || !canBecome(stored.status, outcome.status)) continue;
-    const transfer = {
-      ...stored,
-      status: outcome.status,
-      paidOn: 'paidOn' in outcome ? outcome.paidOn : stored.paidOn,
-    };
+    const { status } = outcome;
+    const paidOn = outcome.status === 'paid' ? outcome.paidOn : status === 'returned' ? stored.paidOn : null;
+    const transfer = { ...stored, status, paidOn };
     await updateTransfer(db, transfer);
     changed.push(transfer);
     for (const { requestSeq } of await requestsOfTransfer(db, outcome.endToEndId))
       outcomesBySeq.set(requestSeq, (outcomesBySeq.get(requestSeq) ?? new Set<TransferOutcome>()).add(outcome));
   }
 
-  for (let request of await loadApproved(db, caller, 'seq', outcomesBySeq.keys()))
+  for await (let request of inTurns(await loadApproved(db, caller, 'seq', outcomesBySeq.keys())))
     for (const outcome of outcomesBySeq.get(request.seq) ?? []) {
       const steps = settleTransfer(request, outcome);
       const last = steps.pop();

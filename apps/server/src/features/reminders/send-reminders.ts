@@ -28,6 +28,7 @@ interface Round {
   company: CompanySnapshot;
   digest: DailyDigest;
   forFinance: ReminderSection[];
+  filesFor: (person: Person) => ReminderSection[];
   accountsFor: (person: Person) => ReminderSection[];
   /** The last notification that today's mails cover. */
   lastSeq: number;
@@ -51,13 +52,13 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
   const digest = new DailyDigest(company, escalateTo, await waitingSuppliers(db));
   for (const renewal of await dueRenewals(db, company)) digest.addRenewal(renewal);
   for await (const work of allOpenWork(db)) digest.add(work);
-  const forFinance = [...(await unconfirmedFiles(db, company.today)), ...(await unrecordedInvoices(db, company))];
-  return { company, digest, forFinance, accountsFor: await unconfirmedAccounts(db, company), lastSeq };
+  const [filesFor, forFinance] = [await unconfirmedFiles(db, company), await unrecordedInvoices(db, company)];
+  return { company, digest, forFinance, filesFor, accountsFor: await unconfirmedAccounts(db, company), lastSeq };
 }
 
 async function draftMails(
   { db, publicUrl }: WriteServices,
-  { company, digest, forFinance, accountsFor, lastSeq }: Round,
+  { company, digest, forFinance, filesFor, accountsFor, lastSeq }: Round,
   userIds: string[],
 ) {
   const users = await db.query.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
@@ -71,7 +72,7 @@ async function draftMails(
     const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
     const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];
     const sections = digest.sectionsFor(reader.person, notifications);
-    sections.push(...accountsFor(reader.person));
+    sections.push(...accountsFor(reader.person), ...filesFor(reader.person));
     if (holds(reader.person, 'finance') && !isAway(reader.person, company)) sections.push(...forFinance);
     if (sections.length > 0)
       drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });

@@ -21,7 +21,7 @@ export const checkTransferItems: Check = function* ({ purchase }, entries) {
     transferItems.map(({ invoiceId, endToEndId, amount, discount }) => {
       const history = entries.filter((entry) => entry.endToEndId === endToEndId);
       const last = history.at(-1);
-      const paymentId = history.find(({ kind }) => kind === 'payment_recorded')?.itemId;
+      const paymentId = history.findLast(({ kind }) => kind === 'payment_recorded')?.itemId;
       const status = last ? STATUS_AFTER[last.kind] : 'sent';
       return [invoiceId, bankFile?.id, endToEndId, amount.amount, discount.amount, status, paymentId];
     }),

@@ -91,6 +91,7 @@ export const bankPage = {
     warning:
       'This voids the payment, so that its invoices can be paid again. Go on only if the money is in your account.',
     reason: 'Reason',
+    neverPaid: 'It was confirmed by mistake, and the bank has not paid it',
     submit: 'Void payment',
     done: 'The payment is voided, and its invoices are open again',
   },

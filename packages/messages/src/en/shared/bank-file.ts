@@ -3,7 +3,10 @@ export const bankFile = {
   belowAtBank:
     'This would take the balance below the {{amount, money}} that was sent to the bank. Confirm or cancel that bank file first',
   paidBefore: 'The bank has already paid invoice {{number}} on {{requestNumber}}, so it cannot go into another file',
-  noSupplierAccount: '{{supplier}} has no confirmed bank account',
+  paymentVoided:
+    'The bank has paid {{amount, money}} on this request, but that payment was voided. Record it again, or say on its bank file that the money came back',
+  noSupplierAccount:
+    '{{supplier}} has no confirmed bank account. Have one confirmed or, if it has no IBAN, pay at the bank and record the payment',
   nothingToSend: 'None of these invoices can go into a bank file. {{reason}}',
   tickInvoices: 'Tick the invoices to pay',
   tooLarge: 'A bank file can hold at most {{invoices}} invoices of {{requests}} requests',
