@@ -66,6 +66,19 @@ const paidAndVoided = ({ requests }, supplier) =>
     .filter((request) => selection(request)?.supplier === supplier)
     .flatMap((request) => request.invoices.flatMap((old) => (old.voided && old.paidByBank ? { request, old } : [])));
 
+/** What the bank has paid on a request, and whose payment was voided. */
+const paidButVoided = ({ files }, request) =>
+  files
+    .flatMap(({ transfers }) => transfers.flatMap(({ status, parts }) => (status === 'paid' ? parts : [])))
+    .flatMap((part) => (part.request === request && part.payment.voided ? part.payment : []));
+
+function notRecorded(company, request) {
+  const voided = paidButVoided(company, request);
+  const first = Math.min(...voided.map(({ paymentsWhenVoided }) => paymentsWhenVoided));
+  const again = notVoided(request.payments.slice(first)).filter(({ minor, byBank }) => minor > 0 && !byBank);
+  return Math.max(0, total(voided.map(({ minor }) => minor)) - total(again.map(({ minor }) => minor)));
+}
+
 function mayBeSent(company, request, invoices) {
   const { supplier } = selection(request);
   const wasRefunded = ({ payments }) => notVoided(payments).some(({ minor }) => minor < 0);
@@ -74,7 +87,7 @@ function mayBeSent(company, request, invoices) {
   return (
     supplier.account.confirmed &&
     invoices.every((each) => !each.sent && !each.debit && !isDisputed(request, each) && !wasPaid(each)) &&
-    total(invoices.map((each) => openOn(request, each))) <= payable(request)
+    total(invoices.map((each) => openOn(request, each))) <= payable(request) - notRecorded(company, request)
   );
 }
 
@@ -154,7 +167,7 @@ function recordPaid(part, { finance }) {
   const { request, items } = part;
   const { id, invoiceIds } = finance.payments.at(-1);
   const minor = total(items.map((item) => item.minor));
-  part.payment = { id, invoiceIds, minor, hadLeft: true, beyond: isBeyondApproval(request, items) };
+  part.payment = { id, invoiceIds, minor, hadLeft: true, byBank: true, beyond: isBeyondApproval(request, items) };
   request.payments.push(part.payment);
   for (const { invoice, discount } of items) {
     invoice.paidByBank = true;

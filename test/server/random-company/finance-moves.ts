@@ -237,6 +237,7 @@ const voidInvoice = explained('voidInvoice', ({ request, item }) => {
 });
 
 export function undoPayment({ request, item }) {
+  item.paymentsWhenVoided = request.payments.length;
   item.voided = true;
   for (const credit of request.invoices.filter(({ takenBy }) => takenBy === item)) credit.voided = true;
   if (item.saidLast) request.noMoreInvoices = false;

@@ -43,7 +43,9 @@ export type ConfirmBankFileInput = z.infer<typeof ConfirmBankFileInput>;
 export const ReturnTransferInput = CommentInput.extend({
   neverPaid: field.flag
     .optional()
-    .describe('It was confirmed by mistake. If a statement shows its debit later, that is recorded and raises an alert.'),
+    .describe(
+      'It was confirmed by mistake. If a statement shows its debit later, that is recorded and raises an alert.',
+    ),
 });
 export type ReturnTransferInput = z.infer<typeof ReturnTransferInput>;
 

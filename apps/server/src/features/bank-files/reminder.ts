@@ -10,6 +10,8 @@ import { selectFiles, summarise } from './views';
 export async function unconfirmedFiles(db: Database, company: CompanySnapshot) {
   const open = await selectFiles(db).where('status', '=', 'open').orderBy('executeOn').orderBy('id').execute();
   const sections = unconfirmedFilesSection(await summarise(db, open), company.today);
-  const role = company.roleHolders.some((each) => holds(each, 'finance') && !isAway(each, company)) ? 'finance' : 'admin';
+  const role = company.roleHolders.some((each) => holds(each, 'finance') && !isAway(each, company))
+    ? 'finance'
+    : 'admin';
   return (person: Person): ReminderSection[] => (holds(person, role) && !isAway(person, company) ? sections : []);
 }

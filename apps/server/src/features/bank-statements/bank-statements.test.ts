@@ -218,3 +218,18 @@ test('each supplier gets one remittance advice for each occasion, in its languag
     [{ text: expect.stringMatching(/this invoice from.*TYPED-9/s) }],
   ]);
 });
+
+test('money that comes back after its payment was entered again by hand asks finance to void that too', async () => {
+  const { bank, read, finance, pay } = await startBanking();
+  const [corrected, again] = [await bank.payable(), ({ id }) => finance.requests.get(id)];
+  const files = [
+    await bank.confirm(await bank.send(corrected)),
+    await bank.confirm(await bank.send(await bank.payable())),
+  ];
+  const paid = await again(corrected);
+  await pay(await finance.requests.voidPayment(paid, paid.finance.payments[0].id, BECAUSE), '1000');
+  const { returned } = await read(
+    files.map(({ transfers: [one] }) => ({ ...debitOf(one), credit: true, returned: 'AC04' })),
+  );
+  expect(returned.map(({ reason }) => reason.includes('void it too'))).toEqual([true, false]);
+});

@@ -22,7 +22,7 @@ import { writeWithBank } from '../bank-files/transactions';
 import { paymentsOfTransfers, sendRemittanceAdvice } from '../remittance/remittance-advice';
 import { raiseAlerts, withoutKnownAlerts } from './alerts';
 import { knownTransfers, withInvoices } from './look-up';
-import { returnReason, tellOfReturns, type ReturnedTransfer } from './returned-money';
+import { returnReason, tellOfReturns, transfersRecordedAgain, type ReturnedTransfer } from './returned-money';
 
 /** What a statement changes in the bank files. */
 type News = Omit<Proof, 'returned'> & { returned: ReturnedTransfer[] };
@@ -38,6 +38,10 @@ async function newsIn(db: Database, ours: readonly Booking[], prefix: string): P
     db,
     proof.returned.map(({ transfer }) => transfer),
   );
+  const recordedAgain = await transfersRecordedAgain(
+    db,
+    cameBack.map(({ endToEndId }) => endToEndId),
+  );
   return {
     ...proof,
     alerts: await withoutKnownAlerts(db, proof.alerts),
@@ -50,6 +54,7 @@ async function newsIn(db: Database, ours: readonly Booking[], prefix: string): P
         invoices: cameBack[index]?.invoices ?? [],
         bookedOn,
         reversal,
+        recordedAgain: recordedAgain.has(endToEndId),
       }),
     ),
   };
