@@ -29,12 +29,14 @@ export async function startThrowawaySample() {
     throw new Error('The sample server has stopped');
   }
 
+  const printedCode = (email: string) => readPrinted(new RegExp(`code for ${email}: +(\\d+)`));
+
   /** From the first screen of the app or the console, with the code that the terminal prints. */
   async function signIn(page: Page, email: string): Promise<void> {
     await page.getByRole('button', { name: 'Sign in' }).click();
     await page.getByLabel('E-mail address').fill(email);
     await page.getByRole('button', { name: 'Send me a code' }).click();
-    await page.getByLabel('Code').fill(await readPrinted(new RegExp(`code for ${email}: +(\\d+)`)));
+    await page.getByLabel('Code').fill(await printedCode(email));
     await page.getByRole('button', { name: 'Sign in' }).click();
   }
 
@@ -43,5 +45,5 @@ export async function startThrowawaySample() {
     await ended;
     await rm(folder, { recursive: true });
   }
-  return { url: await readPrinted(/is running at (\S+)\/app\//), signIn, close };
+  return { url: await readPrinted(/is running at (\S+)\/app\//), printedCode, signIn, close };
 }

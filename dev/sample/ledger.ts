@@ -7,6 +7,7 @@ const ACCOUNTS = {
   bank: '1800',
   card: '3610',
   inputTax: '1400',
+  reverseCharge: '3837',
   discounts: '5730',
   expenses: '6300',
 };

@@ -1,8 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { PEOPLE } from '../../dev/sample/people';
 import { startThrowawaySample } from '../../dev/throwaway-sample';
 import { test as appTest } from '../support/app';
 import { press, rowsOf } from '../support/console';
+import { owedInHledger } from '../support/hledger';
+import { unpaidOn } from '../support/ledger';
+import { findHledger } from '../support/programs';
+import { signIn } from '../support/signing-in';
 import { score } from './steps';
 
 const test = appTest.extend({
@@ -19,6 +24,20 @@ const TOUR = readFileSync(new URL('../../dev/README.md', import.meta.url), 'utf8
   .match(/^1\. .*?(?=\n\n)/ms)[0]
   .split(/\n(?=\d+\. )/)
   .map((step) => [...step.matchAll(/(\*\*|`)(.+?)\1/g)].map((match) => match[2]));
+
+async function expectHledgerToAgree({ url, printedCode }) {
+  const mail = { to: () => [], waitFor: async (email) => ({ code: await printedCode(email) }) };
+  const accountant = PEOPLE.findLast(({ roles }) => roles.includes('finance'));
+  const finance = await signIn({ url, mail }, accountant.email);
+  const { today } = (await finance.me()).company;
+  await finance.ledger.export({ through: today });
+
+  const { items: suppliers } = await finance.suppliers.list({ limit: 100 });
+  const accountOf = (supplier) => suppliers.find(({ name }) => name === supplier).creditorNumber;
+  const unpaid = await unpaidOn(finance, today, (row) => `${accountOf(row.Supplier)} ${row.Currency}`);
+  expect(Object.keys(unpaid).length).toBeGreaterThan(2);
+  expect(await owedInHledger(finance, '^7[0-9]{4}$')).toEqual(unpaid);
+}
 
 test('the sample company’s tour takes a purchase through all seven stages', async ({ company, openApp }) => {
   // The one story in which screens and sheets move as they do for most people.
@@ -125,4 +144,8 @@ test('the sample company’s tour takes a purchase through all seven stages', as
     await expect(desk.getByRole('link', { name: 'Offene Rechnungen' })).toBeVisible();
     await noor.sees('Verlauf');
   });
+
+  // Checked here, because the sample takes most of a minute to make.
+  if (findHledger())
+    await test.step('hledger reads its year, and agrees with “Invoiced, not paid”', () => expectHledgerToAgree(company));
 });

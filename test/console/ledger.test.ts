@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from '../support/browser';
 import { expectAccessibleInBothModes, openConsole, press, rowsOf } from '../support/console';
 import { doubleTap, dropReply } from '../support/form-trials';
+import { invoicing } from '../support/incoming-invoices';
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -13,6 +14,7 @@ test('finance exports and closes last month once, despite a double click and a l
   const { finance, hire, delivered, invoice, day } = company;
   const monthEnd = lastMonthEnd(day());
   await invoice(await delivered(), '1000', { issuedOn: monthEnd });
+  await invoicing(company).add(await delivered(), { issuedOn: monthEnd });
   const dialog = (name) => page.getByRole('dialog', { name });
 
   await openConsole(page, company, finance, '/ledger');
@@ -31,6 +33,7 @@ test('finance exports and closes last month once, despite a double click and a l
   await press(page, 'Close a month');
   await doubleTap(dialog('Close a month').getByRole('button', { name: 'Close a month' }));
   await expect(dialog('Close everything up to')).toContainText(/cannot be reopened.*Invoiced, not paid€1,000.00/);
+  await expect(dialog('Close everything up to')).toContainText('1 incoming invoice up to this day is not recorded');
   await expectAccessibleInBothModes(page);
   expect(await dropReply(page, () => press(page, 'Close for good'))).toBe(200);
   await expect(page.getByText('It is not known whether')).toBeVisible();

@@ -5,11 +5,12 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { newId } from '../../apps/server/src/platform/ids';
+import { banking } from '../support/bank-files';
 import { invoicing } from '../support/incoming-invoices';
 import { brief, textAt, exported, journalOf, monthEnd, owedOn, rowsAt, unpaidOn } from '../support/ledger';
 import { findingsIn, rebuild } from '../support/rebuilding';
 import { fileForm, SAMPLES } from '../support/sample-files';
-import { BECAUSE, outcome, startStory } from '../support/stories';
+import { BECAUSE, ids, outcome, startStory } from '../support/stories';
 import { verifyAuditLog } from '../../apps/server/src/operations/verify/audit-log';
 
 const BIRCH = 'Payables:Birch Supplies';
@@ -205,6 +206,29 @@ test('a closed month never changes, and whatever is late counts on the first ope
   });
   await expect(tampering).rejects.toThrow('Undo');
   expect(faults).toEqual([expect.stringContaining('last closed day'), expect.stringContaining('through 2031-03-31')]);
+});
+
+test('finance is told what is not recorded before it closes, and which ready invoices came too late', async () => {
+  const company = await startStory();
+  const { finance, day, delivered, passDays } = company;
+  const [{ add, addFile }, bank] = [invoicing(company), banking(company)];
+  const early = await add(await delivered());
+  await addFile(SAMPLES.png, 'scan.png');
+  const file = await bank.send(await bank.payable());
+  await passDays(1);
+  const invoices = [early, await add(await delivered())];
+  const unrecorded = (days) => finance.ledger.unrecorded({ through: day(days) });
+  expect(await unrecorded(-2)).toEqual({ incomingInvoices: 0, bankFiles: 0 });
+  expect(await unrecorded(-1)).toEqual({ incomingInvoices: 2, bankFiles: 1 });
+
+  await finance.ledger.close({ through: day(-1) });
+  await bank.confirm(file);
+  expect(await finance.incomingInvoices.recordReady({ invoices })).toEqual({
+    recorded: ids(invoices),
+    late: [early.id],
+    refused: [],
+  });
+  expect(await unrecorded(0)).toEqual({ incomingInvoices: 1, bankFiles: 0 });
 });
 
 test('entries that are recorded during a closing count once, and an interrupted export is finished first', async () => {

@@ -14,6 +14,7 @@ export function ledgerCalls({ call, endpoint }: Transport) {
       endpoint(`/ledger-exports/${encodeURIComponent(id)}/${file}`),
     dismissRestoreNotice: () => call<undefined>('DELETE', '/ledger-exports/restore-notice'),
     closedPeriod: () => call<core.ClosedPeriod>('GET', '/closed-period'),
+    unrecorded: (params: core.ThroughInput) => call<core.Unrecorded>('GET', '/closed-period/unrecorded', { params }),
     close: (data: core.ThroughInput) => call<core.ClosedPeriod>('PUT', '/closed-period', { data, timeout }),
     fixedAccounts: () => call<core.FixedAccounts>('GET', '/fixed-accounts'),
     changeFixedAccounts: (data: core.FixedAccountsChange) =>

@@ -1,6 +1,6 @@
 export const ACCESS = `
   req oth pre buy app fin adm
-  403 403 403 403 403 ok  ok   GET /{ledger-exports,closed-period,fixed-accounts}
+  403 403 403 403 403 ok  ok   GET /{ledger-exports,closed-period,closed-period/unrecorded,fixed-accounts}
   403 403 403 403 403 ok  ok   GET /ledger-exports/{:id,:id/journal.csv,:id/journal.xlsx,:id/documents.zip}
   403 403 403 403 403 ok  403  POST /ledger-exports
   403 403 403 403 403 ok  403  DELETE /ledger-exports/restore-notice
@@ -17,6 +17,7 @@ export function goodCalls({ finance: as, day }) {
     'GET /ledger-exports/:id/journal.csv': onOne,
     'GET /ledger-exports/:id/journal.xlsx': onOne,
     'GET /ledger-exports/:id/documents.zip': onOne,
+    'GET /closed-period/unrecorded': () => ({ as, query: { through: day() } }),
     'PUT /closed-period': () => ({ as, body: { through: day(-400) } }),
     'PATCH /fixed-accounts': () => ({ as, body: { bank: '1200' } }),
   };

@@ -87,6 +87,7 @@ const LABELLED_FIELDS = [
   'releaseComment',
   'restoredBackup',
   'reverseCharge',
+  'reverseChargeInLedger',
   'reviewers',
   'roles',
   'seals',

@@ -155,6 +155,9 @@ export type RecordReadyInput = z.infer<typeof RecordReadyInput>;
 
 export const RecordedReady = z.object({
   recorded: z.array(z.string()),
+  late: z
+    .array(z.string())
+    .describe('Those of them that are dated in a closed month, and count on the first open day.'),
   refused: z.array(z.object({ id: z.string(), code: z.string(), detail: z.string() })),
 });
 export type RecordedReady = z.infer<typeof RecordedReady>;

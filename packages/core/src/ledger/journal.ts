@@ -1,8 +1,9 @@
 import { msg, type Translate } from '@countersign/messages';
+import Big from 'big.js';
 import type { Day } from '../calendar';
 import { codingsOf } from '../coding/invoice-coding';
 import type { CodingLists } from '../model/coding';
-import { toDecimal, type Decimal } from '../money/money';
+import { scale, toDecimal, type Decimal } from '../money/money';
 import { atFixedRate } from '../reports/figures';
 import { isInvoice, ownDayOf, type LedgerInvoice, type LedgerPayment, type MoneyEntry } from './postings';
 import type { FixedAccount } from './schemas';
@@ -58,11 +59,13 @@ export interface JournalCompany extends CodingLists {
   t: Translate;
 }
 
-/** What is debited against the supplier's account. Below 0, it is credited. */
+/** What is debited to an account. Below 0, it is credited. */
 interface Part {
   account: string;
   minor: number;
   taxCode?: string;
+  /** The other account, if it is not the supplier's. */
+  against?: string;
 }
 
 const fixed = (name: FixedAccount, { fixedAccounts, t }: JournalCompany) =>
@@ -70,11 +73,15 @@ const fixed = (name: FixedAccount, { fixedAccounts, t }: JournalCompany) =>
 
 function invoiceParts(invoice: LedgerInvoice, coding: number, company: JournalCompany): Part[] {
   return (codingsOf(invoice)[coding]?.rows ?? []).flatMap(({ ledgerAccountId, taxCodeId, amount, tax }) => {
-    const { code: taxCode, taxAccount = '' } = company.taxCodes.get(taxCodeId ?? '') ?? {};
+    const { code: taxCode, taxAccount = '', reverseCharge, rate = '0' } = company.taxCodes.get(taxCodeId ?? '') ?? {};
     const coded = company.ledgerAccounts.get(ledgerAccountId ?? '')?.code ?? fixed('expenses', company);
+    const inputTax = taxAccount || fixed('inputTax', company);
+    // A row that has tax was coded before its code was changed to a reverse charge.
+    const owed = reverseCharge && tax.minor === 0 ? scale(amount, new Big(rate).div(100)).minor : 0;
     return [
       { account: invoice.paymentId ? fixed('discounts', company) : coded, minor: amount.minor - tax.minor, taxCode },
-      { account: taxAccount || fixed('inputTax', company), minor: tax.minor, taxCode },
+      { account: inputTax, minor: tax.minor, taxCode },
+      { account: inputTax, minor: owed, taxCode, against: fixed('reverseCharge', company) },
     ];
   });
 }
@@ -120,14 +127,15 @@ export function journalEntry(
   const parts = isInvoice(entry) ? invoiceParts(entry, coding, company) : paymentParts(entry, purchase, company);
 
   // The running total is converted, so that the rounded rows add up to the converted whole.
-  let total = 0;
+  const totals = new Map<string, number>();
   const rows = parts
     .filter(({ minor }) => minor !== 0)
-    .map(({ account, minor, taxCode = '' }): JournalRow => {
+    .map(({ account, minor, taxCode = '', against = payables }): JournalRow => {
+      const total = totals.get(against) ?? 0;
       const companyMinor = Math.abs(converted(total + minor) - converted(total));
-      total += minor;
+      totals.set(against, total + minor);
       return {
-        ...(minor > 0 ? { debit: account, credit: payables } : { debit: payables, credit: account }),
+        ...(minor > 0 ? { debit: account, credit: against } : { debit: against, credit: account }),
         amount: toDecimal({ minor: Math.abs(minor), currency }),
         companyAmount: rate === null ? null : toDecimal({ minor: companyMinor, currency: company.currency }),
         taxCode,

@@ -4,6 +4,7 @@ import { t } from '../../../../test/support/english';
 import { checkClosing, monthEndsToClose, periodsToClose } from './closed-period';
 import { journalEntry } from './journal';
 import { daysCounted, missingPostings } from './postings';
+import { FIXED_ACCOUNTS } from './schemas';
 
 const euros = (minor, currency = 'EUR') => ({ minor, currency });
 const INVOICE = {
@@ -72,7 +73,7 @@ test('a closing takes the days since the last one, and never goes back', () => {
   expect(monthEndsToClose(company.today, company.closedThrough)).toEqual(['2031-02-28', '2031-01-31']);
 });
 
-const NO_NUMBERS = { payables: '', bank: '', card: '', inputTax: '', discounts: '', expenses: '' };
+const NO_NUMBERS = Object.fromEntries(FIXED_ACCOUNTS.map((name) => [name, '']));
 
 function rowsOf(entry, purchase = {}, company = {}) {
   const supplier = { name: 'Birch:  Sons', creditorNumber: '' };
@@ -134,4 +135,22 @@ test('the company’s numbers replace the names, and converted rows add up to th
   ]);
   const supplier = { name: 'Birch', creditorNumber: '70001' };
   expect(rowsOf(invoice, { rate: null, supplier }, company)[0]).toBe('4985 / 70001 1.00 null V7');
+});
+
+test('reverse-charge tax is owed and recovered in a row of its own, which leaves the supplier’s balance alone', () => {
+  const taxCodes = new Map([['rc', { code: 'RC19', rate: '19', reverseCharge: true, taxAccount: '1407' }]]);
+  function rowsFor(minor, tax, more) {
+    const rows = [{ ledgerAccountId: null, taxCodeId: 'rc', amount: euros(minor, 'USD'), tax: euros(tax, 'USD') }];
+    const invoice = { ...INVOICE, amount: rows[0].amount, codings: [{ rows }], ...more };
+    return rowsOf(invoice, { rate: '2', supplier: { name: 'Birch', creditorNumber: '70001' } }, { taxCodes });
+  }
+  expect(rowsFor(10_050, 0)).toEqual([
+    'Expenses / 70001 100.50 50.25 RC19',
+    '1407 / Reverse-charge tax 19.10 9.55 RC19',
+  ]);
+  expect(rowsFor(-200, 0, { paymentId: 'early' })).toEqual([
+    '70001 / Discounts received 2.00 1.00 RC19',
+    'Reverse-charge tax / 1407 0.38 0.19 RC19',
+  ]);
+  expect(rowsFor(11_900, 1900)).toEqual(['Expenses / 70001 100.00 50.00 RC19', '1407 / 70001 19.00 9.50 RC19']);
 });

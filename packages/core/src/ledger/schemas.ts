@@ -33,7 +33,21 @@ export const ClosedPeriod = z.object({
 });
 export type ClosedPeriod = z.infer<typeof ClosedPeriod>;
 
-export const FIXED_ACCOUNTS = ['payables', 'bank', 'card', 'inputTax', 'discounts', 'expenses'] as const;
+export const Unrecorded = z.object({
+  incomingInvoices: z.number().describe('The open ones that are dated up to that day.'),
+  bankFiles: z.number().describe('Those that were to be paid by that day, and are not confirmed.'),
+});
+export type Unrecorded = z.infer<typeof Unrecorded>;
+
+export const FIXED_ACCOUNTS = [
+  'payables',
+  'bank',
+  'card',
+  'inputTax',
+  'reverseCharge',
+  'discounts',
+  'expenses',
+] as const;
 export type FixedAccount = (typeof FIXED_ACCOUNTS)[number];
 
 const eachAccount = <Schema>(schema: Schema) =>

@@ -60,12 +60,13 @@ export function UploadOutcome({ added, repeated, problems, add }: Uploads & { ad
   );
 }
 
-export function RecordingOutcome({ recorded, refused }: RecordedReady) {
+export function RecordingOutcome({ recorded, late, refused }: RecordedReady) {
   return (
     <>
       {recorded.length > 0 && (
         <Banner tone="green" action={<BannerLink to="/invoices" label={t('incomingPage.seeOpen')} />}>
-          {t('incomingPage.recorded', { count: recorded.length })}
+          {t('incomingPage.recorded', { count: recorded.length })}{' '}
+          {late.length > 0 && t('incomingPage.recordedLate', { count: late.length })}
         </Banner>
       )}
       {refused.length > 0 && (

@@ -14,13 +14,18 @@ export function useRecordReady(ready: IncomingOverview['ready']) {
 
   const action = useAction(async () => {
     waiting.current = [...ready];
-    let soFar: NonNullable<typeof run> = { recorded: [], refused: [], total: ready.length };
+    let soFar: NonNullable<typeof run> = { recorded: [], late: [], refused: [], total: ready.length };
     setRun(soFar);
     while (waiting.current.length > 0) {
-      const { recorded, refused } = await api.incomingInvoices.recordReady({
+      const { recorded, late, refused } = await api.incomingInvoices.recordReady({
         invoices: waiting.current.splice(0, PER_CALL),
       });
-      soFar = { ...soFar, recorded: [...soFar.recorded, ...recorded], refused: [...soFar.refused, ...refused] };
+      soFar = {
+        ...soFar,
+        recorded: [...soFar.recorded, ...recorded],
+        late: [...soFar.late, ...late],
+        refused: [...soFar.refused, ...refused],
+      };
       setRun(soFar);
     }
     scrollTo({ top: 0 });

@@ -9,6 +9,7 @@ import { SelectField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
+import { Banner } from '../../ui/Banner';
 import { confirm } from '../../ui/confirm';
 import { formatDay, formatMoney, formatMonth } from '../../ui/format';
 import { t } from '../../ui/messages';
@@ -55,6 +56,20 @@ function Balances(props: BalancesProps) {
   );
 }
 
+function Unrecorded({ through }: ThroughInput) {
+  const { data } = useQuery({ queryKey: ['unrecorded', through], queryFn: () => api.ledger.unrecorded({ through }) });
+  return (['incomingInvoices', 'bankFiles'] as const).map((kind) => {
+    const count = data?.[kind] ?? 0;
+    return (
+      count > 0 && (
+        <Banner key={kind} tone="amber">
+          {t(`ledgerPage.closing.${kind}`, { count })}
+        </Banner>
+      )
+    );
+  });
+}
+
 const confirmClosing = (through: Day, currency: string) =>
   confirm({
     title: t('ledgerPage.closing.confirmTitle', { through: formatDay(through) }),
@@ -62,6 +77,7 @@ const confirmClosing = (through: Day, currency: string) =>
       <Stack gap={16}>
         <Text>{t('ledgerPage.closing.confirmBody')}</Text>
         <Balances asOf={through} currency={currency} />
+        <Unrecorded through={through} />
       </Stack>
     ),
     confirmLabel: t('ledgerPage.closing.confirm'),
@@ -100,6 +116,7 @@ export function ClosingDrawer({ monthEnds, onClose }: { monthEnds: Day[]; onClos
         first
       />
       <Balances asOf={through} currency={currency} />
+      <Unrecorded through={through} />
       <Text c="dimmed">{t('ledgerPage.closing.drawerHint', { firstOpen: formatDay(addDays(through, 1)) })}</Text>
     </FormDrawer>
   );

@@ -169,6 +169,7 @@ export const SUBJECTS: Subject[] = [
       'GET /ledger-exports/:id/journal.*': 'Download an export’s journal as $1',
       'GET /ledger-exports/:id/documents.zip': 'Download an export’s journal with its invoices’ files',
       'GET /closed-period': 'Read which days are closed',
+      'GET /closed-period/unrecorded': 'Count what should be recorded before a day is closed',
       'PUT /closed-period': 'Close every day up to one that has passed, for good',
       'GET /fixed-accounts': 'Read the account numbers for payables, bank, card, tax, discounts and expenses',
       'PATCH /fixed-accounts': 'Change those account numbers',

@@ -264,7 +264,7 @@ test('a request that is started from an invoice passes every stage without the t
   await deliver(await approver.requests.decide(request, APPROVE));
 
   const { ready } = await incoming.overview();
-  expect(await incoming.recordReady({ invoices: ready })).toEqual({ recorded: [invoice.id], refused: [] });
+  expect(await incoming.recordReady({ invoices: ready })).toEqual({ recorded: [invoice.id], late: [], refused: [] });
   expect((await requester.requests.get(request.id)).files).toHaveLength(1);
   expect(await findingsIn(services)).toEqual([]);
 });

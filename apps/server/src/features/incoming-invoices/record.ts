@@ -5,11 +5,13 @@ import {
   InvoiceInput,
   invoiceValuesOf,
   isApproved,
+  isClosed,
   isReadyToRecord,
   recordingCurrency,
   refuse,
   statedRatesOf,
   withOverrides,
+  type Day,
   type InvoiceContext,
   type Purchase,
   type RecordedReady,
@@ -102,28 +104,30 @@ export async function recordIncoming(
   );
 }
 
-/** The order's version ties the check to the recording, so a change in between refuses it. */
-async function recordIfReady(services: Services, caller: Caller, id: string, requestId: string): Promise<void> {
+/** Gives the invoice's date. The order's version ties the check to the recording, so a change in between refuses it. */
+async function recordIfReady(services: Services, caller: Caller, id: string, requestId: string): Promise<Day> {
   const invoice = await loadInvoice(services.db, id);
   enforce(checkOpen(invoice));
   const context = await lookUpContext(services.db, caller.company, invoice);
-  const { findings } = checkIncomingInvoice(context);
+  const { findings, values } = checkIncomingInvoice(context);
   if (!isReadyToRecord({ ...invoice, findings }))
     enforce(refuse('not_routine', { message: findings[0]?.message ?? msg('incomingInvoice.onlyEInvoices') }));
   const purchase = context.order?.purchase;
   if (purchase?.id !== requestId)
     throw new Refused(refuse('not_routine', { message: msg('incomingInvoice.otherOrderNow') }));
   await recordIncoming(services, caller, id, { requestId, version: purchase.version });
+  return values.issuedOn ?? caller.company.today;
 }
 
 /** Each is checked again just before its turn, against what the earlier ones have left of its order. */
 export async function recordReady(services: Services, caller: Caller, { invoices }: RecordReadyInput) {
   const t = translatorFor(caller);
-  const result: RecordedReady = { recorded: [], refused: [] };
+  const result: RecordedReady = { recorded: [], late: [], refused: [] };
   for await (const { id, requestId } of inTurns(invoices)) {
     try {
-      await recordIfReady(services, caller, id, requestId);
+      const issuedOn = await recordIfReady(services, caller, id, requestId);
       result.recorded.push(id);
+      if (isClosed(issuedOn, caller.company.closedThrough)) result.late.push(id);
     } catch (failure) {
       if (!(failure instanceof Refused)) throw failure;
       result.refused.push({ id, code: failure.refusal.code, detail: t(failure.refusal.message) });

@@ -4,7 +4,16 @@ import { enforce } from '../../platform/http/refused';
 import type { Administration } from '../administration/administer';
 import { checkVersion } from '../administration/list-records';
 
-const NONE_ENTERED = { payables: '', bank: '', card: '', inputTax: '', discounts: '', expenses: '', version: 1 };
+const NONE_ENTERED = {
+  payables: '',
+  bank: '',
+  card: '',
+  inputTax: '',
+  reverseCharge: '',
+  discounts: '',
+  expenses: '',
+  version: 1,
+};
 
 export async function readFixedAccounts(db: Database): Promise<FixedAccounts> {
   const columns = FixedAccounts.keyof().options;

@@ -17,6 +17,7 @@ import { journalTable } from './journal-table';
 import { listExports, loadExport } from './read-exports';
 import { dismissLedgerNotice, restoredBackupOf } from './restore-notice';
 import { inItsTurn } from './take-turns';
+import { findUnrecorded } from './unrecorded';
 
 export function ledgerRoutes(app: Http, services: Services): void {
   const { db } = services;
@@ -71,6 +72,12 @@ export function ledgerRoutes(app: Http, services: Services): void {
   });
 
   app.get('/closed-period', { schema: { response: { 200: core.ClosedPeriod } } }, () => readClosedPeriod(db));
+
+  app.get(
+    '/closed-period/unrecorded',
+    { schema: { querystring: core.ThroughInput, response: { 200: core.Unrecorded } } },
+    ({ caller, query }) => findUnrecorded(db, caller.company.timeZone, query.through),
+  );
 
   app.put(
     '/closed-period',

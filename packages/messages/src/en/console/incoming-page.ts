@@ -51,6 +51,8 @@ export const incomingPage = {
   recording: 'Recording: {{done, number}} of {{total, number}}',
   recorded_one: '{{count, number}} invoice was recorded.',
   recorded_other: '{{count, number}} invoices were recorded.',
+  recordedLate_one: '{{count, number}} is dated in a closed month, so it counts in the first open one.',
+  recordedLate_other: '{{count, number}} are dated in a closed month, so they count in the first open one.',
   seeOpen: 'See open invoices',
   notRecorded_one: '{{count, number}} invoice was left out.',
   notRecorded_other: '{{count, number}} invoices were left out.',

@@ -53,6 +53,7 @@ export const auditEntry = {
     bankInLedger: 'Ledger account for the bank',
     cardInLedger: 'Ledger account for cards',
     inputTaxInLedger: 'Ledger account for input tax',
+    reverseChargeInLedger: 'Ledger account for reverse-charge tax',
     discountsInLedger: 'Ledger account for discounts',
     expensesInLedger: 'Default expense account',
     logoId: 'Logo',

@@ -8,6 +8,7 @@ export const ledger = {
     bank: 'Bank',
     card: 'Card',
     inputTax: 'Input tax',
+    reverseCharge: 'Reverse-charge tax',
     discounts: 'Discounts received',
     expenses: 'Expenses',
   },

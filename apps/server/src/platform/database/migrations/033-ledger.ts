@@ -88,6 +88,7 @@ export const ledger: Migration = async ({ addColumn, createTable, makeAppendOnly
       bank: 'text',
       card: 'text',
       inputTax: 'text',
+      reverseCharge: 'text',
       discounts: 'text',
       expenses: 'text',
       version: 'number',
