@@ -147,5 +147,6 @@ test('the sample company’s tour takes a purchase through all seven stages', as
 
   // Checked here, because the sample takes most of a minute to make.
   if (findHledger())
-    await test.step('hledger reads its year, and agrees with “Invoiced, not paid”', () => expectHledgerToAgree(company));
+    await test.step('hledger reads its year, and agrees with “Invoiced, not paid”', () =>
+      expectHledgerToAgree(company));
 });
