@@ -140,6 +140,16 @@ test.each(['R-1', 'r 001', 'RE/1', 'X-77'])('what the bank has paid enters no ot
   expect([order.send(1), order.settle('returned'), order.send(1)]).toEqual(['paid_by_bank', 'ok', 'ok']);
 });
 
+test('after a paid invoice is corrected, the next one enters a file for what is left to pay', () => {
+  const order = withInvoices(['600']);
+  order.send(0);
+  order.settle('paid');
+  order.voidInvoice(0);
+  order.invoice('590', { invoiceNumber: 'R-1' });
+  order.invoice('400', { invoiceNumber: 'R-2' });
+  expect([order.open(), order.send(2)]).toEqual([[0, 0, 390], 'ok']);
+});
+
 test('a voided payment of the bank still uses up the order, until it is recorded again or never left', () => {
   const order = withInvoices(['600', '400']);
   order.send(0);

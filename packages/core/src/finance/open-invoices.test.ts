@@ -47,6 +47,8 @@ test('the payment of a voided invoice passes to its replacement', () => {
   order.voidInvoice(1);
   order.invoice('600', { dueDate: '2031-04-01' });
   expect(open(order)).toEqual([400, 0, 0]);
+  order.invoice('50');
+  expect(open(order)).toEqual([400, 0, 0, 50]);
 });
 
 test('the open invoices add up to the balance when a refunded credit note is voided', () => {

@@ -1,5 +1,6 @@
 import { notVoided, type Invoice, type Purchase, type TransferItem } from '../model/purchase';
 import type { Money } from '../money/money';
+import { isSameNumber } from './duplicate-invoices';
 
 const totalOf = (entries: readonly { amount: Money }[]) =>
   entries.reduce((total, { amount }) => total + amount.minor, 0);
@@ -81,6 +82,18 @@ const settledBy = ({ amount, discount }: TransferItem) => amount.minor + discoun
 export const amountAtBank = (purchase: Pick<Purchase, 'transferItems'>) =>
   itemsAtBank(purchase).reduce((total, item) => total + settledBy(item), 0);
 
+/** The invoice itself or, if it is voided, the first one since with its number, or else with its amount. */
+function idOrReplacement(invoices: readonly Invoice[], id: string): string {
+  const old = invoices.find((each) => each.id === id);
+  if (!old || old.voidedAt === null) return id;
+  const { voidedAt } = old;
+  const since = bills(invoices.slice(invoices.indexOf(old))).filter(({ recordedAt }) => recordedAt >= voidedAt);
+  const replacement =
+    since.find(({ number }) => isSameNumber(number, old.number)) ??
+    since.find(({ amount }) => amount.minor === old.amount.minor);
+  return replacement?.id ?? id;
+}
+
 export interface UnpaidInvoice {
   invoice: Invoice;
   outstanding: Money;
@@ -90,8 +103,8 @@ export interface UnpaidInvoice {
 
 /**
  * The invoices with money outstanding, earliest due date first. Credit notes and payments go to the invoices that they
- * name, or else to those due first. If a paid invoice was later voided or credited, its payment goes to the newest
- * invoice, which is usually the replacement. An invoice that is at the bank stays open for what was sent, and the others
+ * name, or else to those due first. If a paid invoice was later voided or credited, its payment goes to its
+ * replacement, or else to the newest invoice. An invoice that is at the bank stays open for what was sent, and the others
  * are as they will be once that is paid.
  */
 export function unpaidInvoices(purchase: Pick<Purchase, 'invoices' | 'payments' | 'transferItems'>): UnpaidInvoice[] {
@@ -108,7 +121,11 @@ export function unpaidInvoices(purchase: Pick<Purchase, 'invoices' | 'payments' 
   const paid = notVoided(payments).filter(({ amount }) => amount.minor > 0);
   const unnamed = (credits.get(null) ?? 0) + totalOf(paid.filter(({ invoiceIds }) => invoiceIds.length === 0));
   for (const [id, minor] of credits) if (id) schedule(minor, [id]);
-  for (const { amount, invoiceIds } of paid) schedule(amount.minor, invoiceIds);
+  for (const { amount, invoiceIds } of paid)
+    schedule(
+      amount.minor,
+      invoiceIds.map((id) => idOrReplacement(invoices, id)),
+    );
   for (const item of sent) schedule(settledBy(item), [item.invoiceId]);
   schedule(unnamed, idsOf(dueFirst));
   schedule(toCover, idsOf(bills(invoices)).reverse());
