@@ -42,7 +42,7 @@ const COMPRESSIONS = {
 
 /** The server sends these copies to browsers that take them. */
 function compress(folder) {
-  const names = readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|ttf|svg)$/.test(name));
+  const names = readdirSync(folder, { recursive: true }).filter((name) => /\.(js|json|css|ttf|svg)$/.test(name));
   return Promise.all(
     names.map(async (name) => {
       const file = join(folder, name);

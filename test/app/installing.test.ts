@@ -8,11 +8,15 @@ const INSTALLABLE = { serviceWorkers: 'allow' };
 const untilInstalled = ({ page }) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 
-/** From now on the server has a page with another mark, and a service worker that knows of it. */
+/** From now on the server has a page with another mark, another sentence, and a service worker that knows of it. */
 async function release({ url, app: { server } }, mark) {
   const read = async (path) => (await fetch(url + path)).text();
   const files = {
     '/app/index.html': ['text/html', (await read('/app/')).replace('<html', `<html data-release="${mark}"`)],
+    '/app/languages/en.json': [
+      'application/json',
+      (await read('/app/languages/en.json')).replaceAll('Waiting for me', `Waiting in ${mark}`),
+    ],
     '/app/service-worker.js': [
       'text/javascript',
       (await read('/app/service-worker.js')).replace(/(?<="index\.html",revision:")\w+/, mark),
@@ -93,5 +97,23 @@ test('a new release is taken up by itself, but not under an open form', async ({
   await app.finish('Return');
   await app.press('Back');
   await expect(app.page.locator('html')).toHaveAttribute('data-release', 'next');
-  await app.sees('Waiting for me');
+  await app.sees('Waiting in next');
+});
+
+test('a release that finds no catalogue on the device brings one, and so starts offline', async ({
+  company,
+  openApp,
+}) => {
+  const app = await openApp(null, '/', INSTALLABLE);
+  await untilInstalled(app);
+  await app.sees('Sign in');
+  await release(company, 'next');
+  await app.page.evaluate(async () => {
+    await caches.delete('languages');
+    document.dispatchEvent(new Event('visibilitychange'));
+    await new Promise((arrived) => navigator.serviceWorker.addEventListener('controllerchange', arrived));
+  });
+  await app.page.context().setOffline(true);
+  await app.page.reload();
+  await app.sees('Sign in');
 });

@@ -47,3 +47,22 @@ test('a language starts as the device’s, changes on all devices at once, and i
   await expect(app.page).toHaveTitle('Profile · Countersign');
   expect(await admin.me()).toMatchObject({ language: 'en' });
 });
+
+test.describe(() => {
+  test.use({ locale: 'fr-CA' });
+
+  for (const program of ['app', 'console']) {
+    test(`the ${program} fetches one catalogue, beside its script, which has no English`, async ({ company, page }) => {
+      const fetched = [];
+      page.on('request', (call) => call.url().endsWith('.json') && fetched.push(call.url()));
+      const catalogue = page.waitForResponse('**/languages/*');
+      await page.route('**/index-*.js', (route) => catalogue.then(() => route.continue()));
+      const script = page.waitForResponse('**/index-*.js');
+      await page.goto(`${company.url}/${program}/`);
+
+      await expect(page.getByRole('button', { name: 'Se connecter' })).toBeVisible();
+      expect(fetched).toEqual([`${company.url}/${program}/languages/fr.json`]);
+      expect(/Nobody has the role|Try again/.exec(await (await script).text())?.[0]).toBeUndefined();
+    });
+  }
+});

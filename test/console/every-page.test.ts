@@ -1,7 +1,10 @@
 // Each page and drawer is visited once in the worst case: a small phone, and a language 40% longer than English.
 import { expect } from '@playwright/test';
+import { lastMonthEnd } from '@countersign/core';
+import { statements } from '../support/bank-statements';
 import { SWEEP, test } from '../support/browser';
 import { openConsole, press } from '../support/console';
+import { ibanOf } from '../support/ibans';
 import { invoicing } from '../support/incoming-invoices';
 import { PSEUDO_LANGUAGE } from '../support/pseudo-language';
 import { expectTranslatedAndWhole, servePseudoLanguage, tryPseudoLanguage } from '../support/pseudo-screens';
@@ -40,12 +43,24 @@ test('every page follows a change of language, and fits', SWEEP, async ({ page, 
   await company.paid();
   await company.invoiced();
   await company.submitted();
+  const { bank, suggestion, alert } = statements(company);
+  const file = await bank.send(await bank.payable());
+  await suggestion();
+  await alert();
+  await bank.enterAccount(await admin.suppliers.create({ name: 'Cedar Tools' }), { iban: ibanOf(2) });
+  const through = lastMonthEnd(company.day());
+  await company.invoice(await company.delivered(), '1000', { issuedOn: through });
+  await company.finance.ledger.export({ through });
+  await company.finance.ledger.close({ through });
   const scan = await invoicing(company).addFile(SAMPLES.png, 'Scan.png');
   await openConsole(page, company, await company.hire('Maxi Chief', ['finance', 'admin']));
   const entries = page.getByRole('navigation', { name: 'Console' }).getByRole('link');
-  await expect(entries).toContainText(['Overview', 'Settings']);
+  await expect(entries).toContainText(['Overview', 'Bank', 'Ledger', 'Settings']);
 
-  const others = [`/suppliers/${supplier.id}`, `/incoming-invoices/${scan.id}`, '/nowhere'];
+  const others = [
+    ...[`/suppliers/${supplier.id}`, `/incoming-invoices/${scan.id}`, `/bank/files/${file.id}`],
+    ...['/bank-accounts', '/bank-accounts/import', '/ledger/import', '/nowhere'],
+  ];
   const addresses = new Set([...(await linksIn(entries)), ...others.map((path) => `/console${path}`)]);
   for (const address of addresses) {
     await goTo(page, address);

@@ -13,7 +13,7 @@ export async function servePseudoLanguage(context) {
   teachServerPseudoLanguage();
   const answer = (part) => (route) =>
     route.fulfill({ json: { ...pseudoCatalogue('shared'), ...pseudoCatalogue(part) } });
-  await context.route('**/console/assets/*.json', answer('console'));
+  await context.route(`**/console/languages/${PSEUDO_LANGUAGE}.json`, answer('console'));
   await context.route(`**/app/languages/${PSEUDO_LANGUAGE}.json`, answer('app'));
 }
 

@@ -1,3 +1,4 @@
+import { declarePageLanguage } from '@countersign/client';
 import type { ColourMode } from '@countersign/design';
 import { t } from 'i18next';
 import './shell.css';
@@ -12,9 +13,7 @@ export function paintShell({ page, mode }: { page: string; mode: ColourMode }): 
   Object.assign(document.documentElement.style, { backgroundColor: page, colorScheme: mode });
 }
 
-export function declareLanguage(locale: string): void {
-  document.documentElement.lang = locale;
-}
+export const declareLanguage = declarePageLanguage;
 
 export function resetAddress(): void {
   history.replaceState(null, '', `${BASE_PATH}/`);

@@ -1,8 +1,8 @@
 import { createLanguageSwitch, setApiErrorLanguage } from '@countersign/client';
 import { messageFormats } from '@countersign/core';
-import { createTranslator, type Translate } from '@countersign/messages';
-import * as app from '@countersign/messages/en/app';
-import * as shared from '@countersign/messages/en/shared';
+import { createTranslator, type Translate, type Translator } from '@countersign/messages';
+import type * as app from '@countersign/messages/en/app';
+import type * as shared from '@countersign/messages/en/shared';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
@@ -10,8 +10,7 @@ import { initReactI18next } from 'react-i18next';
 import { loadCatalogue } from '@/device/catalogue';
 import { declareLanguage } from '@/device/shell';
 
-const english = { ...shared, ...app };
-type Catalogue = typeof english;
+type Catalogue = typeof shared & typeof app;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -22,21 +21,16 @@ declare module 'i18next' {
 const locales = getLocales();
 i18next.use(initReactI18next);
 
-/** Amounts and numbers follow the device's region, whatever the language. */
-function speak(catalogue: Catalogue) {
-  setApiErrorLanguage(catalogue);
-  declareLanguage(catalogue.general.language);
-  return createTranslator(catalogue, messageFormats(locales[0].languageTag), i18next);
-}
-
-let translator = speak(english);
+let translator: Translator<Catalogue>;
 
 export const languages = createLanguageSwitch({
-  english,
   // A test holds every catalogue to the English one's codes and parameters.
   load: (language) => loadCatalogue(language) as Promise<Catalogue>,
   apply(catalogue) {
-    translator = speak(catalogue);
+    setApiErrorLanguage(catalogue);
+    declareLanguage(catalogue.general.language);
+    // Amounts and numbers follow the device's region, whatever the language.
+    translator = createTranslator(catalogue, messageFormats(locales[0].languageTag), i18next);
   },
   deviceTags: locales.map(({ languageTag }) => languageTag),
 });

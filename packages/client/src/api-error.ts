@@ -1,6 +1,6 @@
 import { Problem } from '@countersign/core';
 import type { SharedCatalogue } from '@countersign/messages';
-import { general } from '@countersign/messages/en/shared';
+import { general } from '@countersign/messages/en/general';
 
 let catalogue = { general };
 
@@ -24,11 +24,11 @@ export class ApiError extends Error {
   }
 
   static timeout(): ApiError {
-    return new ApiError({ status: 0, code: 'timeout', detail: catalogue.general.noAnswer.timeout });
+    return noAnswer('timeout');
   }
 
   static unreachable(): ApiError {
-    return new ApiError({ status: 0, code: 'unreachable', detail: catalogue.general.noAnswer.unreachable });
+    return noAnswer('unreachable');
   }
 
   /** An error page that is not ours comes from a proxy or a captive portal, so the server was not reached. */
@@ -36,6 +36,12 @@ export class ApiError extends Error {
     const problem = Problem.safeParse(body);
     return problem.success ? new ApiError(problem.data) : ApiError.unreachable();
   }
+}
+
+/** It is worded when it is read, because a program's first call can fail before its catalogue has arrived. */
+function noAnswer(code: 'timeout' | 'unreachable'): ApiError {
+  const get = () => catalogue.general.noAnswer[code];
+  return Object.defineProperty(new ApiError({ status: 0, code, detail: get() }), 'message', { get });
 }
 
 export function hasStatus(failure: unknown, status: number): boolean {

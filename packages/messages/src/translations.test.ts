@@ -64,6 +64,12 @@ test.for(LANGUAGES.slice(1))('%s has every list of the words that imports recogn
   expect(catalogue.spellings).toBeTypeOf('object');
 });
 
+test.for(LANGUAGES)('%s has the patterns for lists that the library would use, since phones go by them', (language) => {
+  const { general } = language === 'en' ? shared : read(language, 'shared');
+  const byLibrary = (type) => new Intl.ListFormat(general.language, { type }).format(['{{others, list}}', '{{last}}']);
+  expect(general.lists).toEqual({ and: byLibrary('conjunction'), or: byLibrary('disjunction') });
+});
+
 test('the comparison names each kind of fault, and allows the plural forms that a language has', () => {
   const original = { a: 'A', b: 'For {{total, money}}', c: 'C', n_one: '{{count}} day', n_other: '{{count}} days' };
   const polish = {

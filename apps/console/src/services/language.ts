@@ -1,44 +1,25 @@
-import { createLanguageSwitch, fetchCatalogue, setApiErrorLanguage } from '@countersign/client';
+import { createLanguageSwitch, declarePageLanguage, fetchCatalogue, setApiErrorLanguage } from '@countersign/client';
 import { messageFormats } from '@countersign/core';
-import { createTranslator, type Language } from '@countersign/messages';
-import * as pages from '@countersign/messages/en/console';
-import * as shared from '@countersign/messages/en/shared';
+import { createTranslator, type Translator } from '@countersign/messages';
+import type * as pages from '@countersign/messages/en/console';
+import type * as shared from '@countersign/messages/en/shared';
 import { useSyncExternalStore } from 'react';
 
-const english = { ...shared, ...pages };
-export type Catalogue = typeof english;
+export type Catalogue = typeof shared & typeof pages;
 
 /** The browser's region. Amounts and numbers follow it, whatever the language. */
 export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
-/** The address of each translation's files. */
-const FILES = import.meta.glob<string>('../../../../packages/messages/src/*/{shared,console}.json', {
-  query: '?url',
-  import: 'default',
-  eager: true,
-});
-
-async function load(language: Language): Promise<Catalogue> {
-  const own = Object.entries(FILES).filter(([path]) => path.split('/').at(-2) === language);
-  const parts = await Promise.all(own.map(([, url]) => fetchCatalogue(url)));
-  // A test holds every catalogue to the English one's codes and parameters.
-  return Object.assign({}, ...parts) as Catalogue;
-}
-
-function speak(catalogue: Catalogue) {
-  setApiErrorLanguage(catalogue);
-  document.documentElement.lang = catalogue.general.language;
-  return createTranslator(catalogue, messageFormats(LOCALE));
-}
-
-/** It is replaced when the language changes, so never keep it in a constant. */
-export let t = speak(english);
+/** It is set before the first page is drawn, and replaced when the language changes, so never keep it in a constant. */
+export let t: Translator<Catalogue>;
 
 export const languages = createLanguageSwitch({
-  english,
-  load,
+  // A test holds every catalogue to the English one's codes and parameters.
+  load: (language) => fetchCatalogue(`${import.meta.env.BASE_URL}languages/${language}.json`) as Promise<Catalogue>,
   apply(catalogue) {
-    t = speak(catalogue);
+    setApiErrorLanguage(catalogue);
+    declarePageLanguage(catalogue.general.language);
+    t = createTranslator(catalogue, messageFormats(LOCALE));
   },
   deviceTags: navigator.languages,
 });

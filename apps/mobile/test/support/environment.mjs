@@ -30,6 +30,9 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
+    // As in Hermes, the phones' engine.
+    for (const missing of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+      delete this.global.Intl[missing];
     outsideWorld ??= tsImport('./outside-world.mts', {
       parentURL: import.meta.url,
       tsconfig: join(APP, '../../tsconfig.json'),
