@@ -19,7 +19,7 @@ import { SearchPill } from '@/components/ui/SearchPill';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useLayout } from '@/context/layout';
-import { dotted } from '@/i18n/format';
+import { dotted, labelled } from '@/i18n/format';
 import { usePeople } from '@/queries/people';
 import { useSuppliers } from '@/queries/suppliers';
 
@@ -92,7 +92,7 @@ function DirectoryCard({ name, note, children }: PropsWithChildren<{ name: strin
 
 function PersonCard({ person }: { person: User }) {
   const { t } = useTranslation();
-  const limit = person.roles.includes('final_approver') && `${t('profile.limit')}: ${showLimit(person)}`;
+  const limit = person.roles.includes('final_approver') && labelled(t('profile.limit'), showLimit(person));
   return (
     <DirectoryCard name={person.name} note={dotted(person.department, limit)}>
       <Note selectable>{person.email}</Note>
