@@ -36,7 +36,7 @@ export const bankAccounts = {
   onInvoice: 'It states the account {{iban}}, which is not entered for {{name}}.',
   form: {
     title: 'Bank account',
-    holderHint: 'The name as the bank has it. The bank compares the two.',
+    holderHint: 'The name as the bank has it. The bank checks it against the IBAN.',
     bicHint: 'Optional. Banks need it outside the European Economic Area.',
     fromInvoice: 'This account comes from the invoice, and invoices can be forged.',
     replaces:

@@ -11,7 +11,7 @@ export const codingPage = {
     emptyHint: 'Add or import your expense accounts. From then on, each invoice gets an account and a tax code.',
   },
   taxCodes: {
-    subtitle: 'An invoice’s tax rates choose among these',
+    subtitle: 'Each invoice gets the codes that fit its tax rates',
     add: 'Add tax code',
     newTitle: 'New tax code',
     rate: 'Tax rate',

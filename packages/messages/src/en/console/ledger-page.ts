@@ -29,7 +29,7 @@ export const ledgerPage = {
   },
   accounts: {
     title: 'Account numbers',
-    subtitle: 'An empty field keeps the readable name. Earlier exports stay as they are.',
+    subtitle: 'Where a field is empty, exports use the account’s name. Earlier exports stay as they are.',
     payablesHint: 'A supplier’s own creditor number is used instead, if it has one.',
     payablesExample: '{{payables}}:Supplier’s name',
     cardHint: 'For invoices that are recorded as already paid.',

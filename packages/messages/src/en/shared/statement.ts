@@ -1,6 +1,6 @@
 export const statement = {
   otherAccount: 'This statement is of the account {{account}}, which is not the company’s account in Settings.',
-  noAccount: 'This statement does not say which account it is of.',
+  noAccount: 'This statement does not say which account it belongs to.',
   missingPage: 'Statement {{id}} has more pages than this file holds. Read the other pages too.',
   unbalanced: 'The entries of statement {{id}} do not add up to its closing balance, so some may be missing.',
   unreadableEntries_one: '{{count, number}} entry was left out, because its amount or its date cannot be read.',
@@ -12,7 +12,7 @@ export const statement = {
   otherTotal:
     'The bank booked {{booked, money}} for transfers of {{total, money}} in file {{file}}, and does not say which it paid. Read its details (camt.054), or confirm the file by hand.',
   otherCount:
-    'The bank booked the total of file {{file}}, but counts another number of transfers. Check it with the bank, then confirm the file by hand.',
+    'The bank booked the total of file {{file}}, but with a different number of transfers. Check it with the bank, then confirm the file by hand.',
   otherPayee: 'The transfer to {{supplier}} went to {{iban}}, which is not the account in the bank file.',
   otherPayer:
     'File {{file}} was made for another account than this statement’s. Check it with the bank, then confirm the file by hand.',
