@@ -111,7 +111,6 @@ test('the sample company’s tour takes a purchase through all seven stages', as
     await desk.getByRole('checkbox', { name: 'Tick all on this page' }).check();
     await press(desk, makeFile);
     await expect(drawer).toContainText('Calloway Tools');
-    await desk.waitForTimeout(500);
     const [download] = await Promise.all([desk.waitForEvent('download'), press(drawer, downloadFile)]);
     expect(readFileSync(await download.path(), 'utf8')).toContain('CT-1');
     await press(desk, confirmPayment);
