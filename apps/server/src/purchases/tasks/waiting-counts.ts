@@ -6,7 +6,7 @@ import { prepared, type Given } from '../../platform/database/prepared';
 import { canBeDoneFrom, holdsRole, inAnyOf, isAddressedTo, workQueuesOf, type WorkQueue } from './work-queues';
 
 interface StageCount {
-  stage: WorkingStage;
+  stage: WorkingStage | null;
   requests: number;
 }
 
@@ -20,34 +20,25 @@ const isRelevantCount: typeof canBeDoneFrom = (workQueue) =>
 const signedCount = (workQueues: Given<WorkQueue[]>) =>
   sql`case when "excludedId" = '' then requests when ${inAnyOf(workQueues, isAddressedTo)} then 0 else -requests end`;
 
-/** Counts the tasks that are in no running count, and adds up the running counts. */
+/**
+ * Counts the tasks that are in no running count, and adds up the running counts. A request can wait in several stages,
+ * and a last row without a stage takes those repeats off the total.
+ */
 const countByStage = prepared(
   (_, workQueues: Given<WorkQueue[]>) => sql<StageCount>`
-    select stage, count(distinct "requestSeq") as requests
-      from tasks where ${inAnyOf(workQueues, isUncounted)} group by stage
+    with uncounted as (select distinct "requestSeq", stage from tasks where ${inAnyOf(workQueues, isUncounted)})
+    select stage, count(*) as requests from uncounted group by stage
     union all select stage, sum(${signedCount(workQueues)})
-      from "taskTallies" where ${inAnyOf(workQueues, isRelevantCount)} group by stage`,
-);
-
-const waitingInSeveralStages = prepared((query, workQueues: Given<WorkQueue[]>) =>
-  query
-    .selectFrom('tasks')
-    .select(sql<number>`count(distinct stage)`.as('stages'))
-    .where(inAnyOf(workQueues, isUncounted))
-    .groupBy('requestSeq')
-    .having(sql<boolean>`min(stage) <> max(stage)`),
+      from "taskTallies" where ${inAnyOf(workQueues, isRelevantCount)} group by stage
+    union all select null, count(distinct "requestSeq") - count(*) from uncounted`,
 );
 
 export async function countWaiting(db: Database, caller: Caller): Promise<Pick<Home, 'waiting' | 'waitingTotal'>> {
-  const workQueues = workQueuesOf(caller);
   const waiting = Object.fromEntries(WORKING_STAGES.map((stage) => [stage, 0])) as Home['waiting'];
   let total = 0;
-  for (const { stage, requests } of await countByStage(db, workQueues)) {
-    waiting[stage] += requests;
+  for (const { stage, requests } of await countByStage(db, workQueuesOf(caller))) {
+    if (stage) waiting[stage] += requests;
     total += requests;
   }
-  // Only after final approval can one request have work in several stages.
-  if ([waiting.delivery, waiting.finance, waiting.evaluation].filter(Boolean).length > 1)
-    for (const { stages } of await waitingInSeveralStages(db, workQueues)) total -= stages - 1;
   return { waiting, waitingTotal: total };
 }
