@@ -10,6 +10,11 @@
     font-size: 13px;
   }
 
+  /* A table scrolls sideways, so its buttons need not give way. */
+  td & {
+    min-width: max-content;
+  }
+
   &[data-variant='filled']:not(:disabled) {
     box-shadow: var(--cs-bar-shadow);
   }

@@ -79,6 +79,25 @@
   }
 }
 
+/* On a phone each bar goes below its name and its figure. */
+@container (width < 400px) {
+  .bars a {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    gap: 4px 12px;
+
+    & > :first-child {
+      max-width: 100%;
+    }
+
+    & > .track {
+      order: 1;
+      width: 100%;
+    }
+  }
+}
+
 .track {
   display: flex;
   overflow: hidden;
