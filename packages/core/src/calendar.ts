@@ -86,6 +86,10 @@ export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+/** A date has words in it, so it follows the language. A device in that language keeps its region's order. */
+export const localeForDates = (language: string, region: string) =>
+  region.split('-')[0] === language.split('-')[0] ? region : language;
+
 const longDayFormats: Record<string, Intl.DateTimeFormat> = {};
 
 /** As mails and documents write it: 9 April 2027. */

@@ -10,11 +10,6 @@
     font-size: 13px;
   }
 
-  /* A table scrolls sideways, so its buttons need not give way. */
-  td & {
-    min-width: max-content;
-  }
-
   &[data-variant='filled']:not(:disabled) {
     box-shadow: var(--cs-bar-shadow);
   }
@@ -22,7 +17,7 @@
 
 /* On a phone a long label takes a second line, where Mantine would cut it off. */
 @media (width < 600px) {
-  .button {
+  :not(td *).button {
     align-content: center;
     height: auto;
     min-height: var(--button-height, var(--button-height-sm));

@@ -1,6 +1,7 @@
 import {
   formatAmount,
   formatNumber,
+  localeForDates,
   type Amount,
   type Day,
   type Decimal,
@@ -25,8 +26,7 @@ export function formatForTyping(value: Decimal): string {
   return whole ? formatDecimal(whole) + DECIMAL_SEPARATOR + fraction : value;
 }
 
-/** A date has words in it, so it follows the language. A browser in that language keeps its region's order. */
-const dateLocale = () => (LOCALE.split('-')[0] === t.locale.split('-')[0] ? LOCALE : t.locale);
+const dateLocale = () => localeForDates(t.locale, LOCALE);
 
 /** A format is slow to make, so it is kept until the language changes. */
 function dateFormat(options: Intl.DateTimeFormatOptions) {

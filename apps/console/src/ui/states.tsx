@@ -1,4 +1,5 @@
 import { Button, Group, Skeleton, Stack, Text } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
 import { mdiCloudAlertOutline } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { t } from './messages';
 interface EmptyProps {
   icon: string;
   title: string;
-  /** Makes the title the page's heading. */
+  /** Makes the title the page's heading, and its tab's. */
   wholePage?: boolean;
   action?: ReactNode;
   /** One sentence that says what to do next. */
@@ -17,6 +18,7 @@ interface EmptyProps {
 }
 
 export function EmptyState({ icon, title, wholePage = false, action, children }: EmptyProps) {
+  useDocumentTitle(wholePage ? t('common.documentTitle', { title }) : '');
   return (
     <Stack align="center" gap={4} px={20} py={48} my="auto" ta="center">
       <IconDisc icon={icon} size={80} />

@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES, msg, type Message, type Translate } from '@countersign/messages';
+import { localeForDates } from '../calendar';
 import { ACCOUNT_STATUSES } from '../model/bank-account';
 import { isCurrency } from '../money/currency';
 import { formatAmount, formatNumber } from '../money/format';
@@ -182,7 +183,7 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
     case 'closedThrough':
     case 'startsOn':
     case 'endsOn':
-      return formatsFor(locale).day.format(Date.parse(text));
+      return formatsFor(localeForDates(t(msg('general.language')), locale)).day.format(Date.parse(text));
     case 'above':
     case 'budget':
     case 'secondApprovalAbove':
@@ -258,7 +259,10 @@ export function auditVocabulary({ t, locale, currency }: AuditReader): string[] 
   return [
     ...messages.map((message) => t(message)),
     ...LABELLED_FIELDS.filter((field) => !isStored(field)).map((field) => labelOf(field, t)),
-    ...months.flatMap((month) => [monthName(month, t), formatsFor(locale).day.format(Date.UTC(2000, month - 1))]),
+    ...months.flatMap((month) => [
+      monthName(month, t),
+      formatsFor(localeForDates(t(msg('general.language')), locale)).day.format(Date.UTC(2000, month - 1)),
+    ]),
     ...Object.values(LANGUAGE_NAMES),
     `1 ${currency}`,
     formatAmount({ amount: '1', currency }, locale),

@@ -81,10 +81,9 @@ function DownloadButton({ file }: { file: BankFile }) {
 
 function Details({ file }: { file: BankFile }) {
   // A drawer keeps the file as it was on opening, so that a retry sends the same.
-  const [drawer, setDrawer] = useState<ReactNode>();
-  const props = { file, onClose: () => setDrawer(undefined) };
+  const [drawer, setDrawer] = useState<{ Form: typeof ReasonDrawer; file: BankFile; transfer?: BankTransfer }>();
   const { status, transfers } = file;
-  const onReturn = (transfer: BankTransfer) => setDrawer(<ReasonDrawer {...props} transfer={transfer} />);
+  const onReturn = (transfer: BankTransfer) => setDrawer({ Form: ReasonDrawer, file, transfer });
 
   function transferCard(title: string, rows: BankTransfer[], aside?: ReactNode) {
     const columns = [
@@ -122,7 +121,7 @@ function Details({ file }: { file: BankFile }) {
       >
         {status === 'open' && (
           <UnlessReadOnly>
-            <Button variant="outline" color="red" onClick={() => setDrawer(<ReasonDrawer {...props} />)}>
+            <Button variant="outline" color="red" onClick={() => setDrawer({ Form: ReasonDrawer, file })}>
               {t('bankPage.cancel.title')}
             </Button>
           </UnlessReadOnly>
@@ -133,7 +132,7 @@ function Details({ file }: { file: BankFile }) {
             <Button
               variant={file.downloadedAt || file.sepaCount === 0 ? 'filled' : 'outline'}
               leftSection={<Icon path={mdiBankCheck} />}
-              onClick={() => setDrawer(<ConfirmFileDrawer {...props} />)}
+              onClick={() => setDrawer({ Form: ConfirmFileDrawer, file })}
             >
               {t('bankPage.confirm.title')}
             </Button>
@@ -146,7 +145,7 @@ function Details({ file }: { file: BankFile }) {
         t('bankPage.inFile'),
         transfers.filter((transfer) => !transfer.byHand),
       )}
-      {drawer}
+      {drawer && <drawer.Form file={drawer.file} transfer={drawer.transfer} onClose={() => setDrawer(undefined)} />}
     </>
   );
 }

@@ -23,7 +23,8 @@ const linkTo = (to: string, words: ReactNode) => (
 export function BankAlertBanners() {
   const mayResolve = !checkMayResolveAlert(useMe());
   const [resolving, setResolving] = useState<BankAlert>();
-  const open = useBankAlerts().filter(({ resolved }) => !resolved);
+  const alerts = useBankAlerts();
+  const open = alerts.filter(({ resolved }) => !resolved);
   const shown = useMatch(STATEMENTS_PATH) ? open : open.slice(0, MOST_ON_OTHER_PAGES);
   return (
     <>
@@ -53,7 +54,12 @@ export function BankAlertBanners() {
           {linkTo(STATEMENTS_PATH, t('statementsPage.alert.more', { count: open.length - shown.length }))}
         </Banner>
       )}
-      {resolving && <ResolveAlertDrawer alert={resolving} onClose={() => setResolving(undefined)} />}
+      {resolving && (
+        <ResolveAlertDrawer
+          alert={alerts.find(({ id }) => id === resolving.id) ?? resolving}
+          onClose={() => setResolving(undefined)}
+        />
+      )}
     </>
   );
 }
