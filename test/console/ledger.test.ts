@@ -13,7 +13,8 @@ test('finance exports and closes last month once, despite a double click and a l
 }) => {
   const { finance, hire, delivered, invoice, day } = company;
   const monthEnd = lastMonthEnd(day());
-  await invoice(await delivered(), '1000', { issuedOn: monthEnd });
+  await invoice(await delivered(), '1000', { issuedOn: monthEnd, recoverableTax: '50' });
+  await finance.taxCodes.create({ code: 'V19', name: 'Standard rate', rate: '19' });
   await invoicing(company).add(await delivered(), { issuedOn: monthEnd });
   const dialog = (name) => page.getByRole('dialog', { name });
 
@@ -21,6 +22,7 @@ test('finance exports and closes last month once, despite a double click and a l
   await expect(page.getByText('No exports yet')).toBeVisible();
   await press(page, 'New export');
   await expect(page.getByLabel('Entries up to')).toHaveValue(monthEnd);
+  await expect(dialog('New export')).toContainText('1 invoice has tax but no tax code');
   expect(await dropReply(page, () => press(page, 'Export'))).toBe(200);
   await expect(page.getByText('It is not known whether')).toBeVisible();
   const downloading = page.waitForEvent('download');
@@ -54,4 +56,13 @@ test('finance exports and closes last month once, despite a double click and a l
   await openConsole(page, company, await hire('Ulla Auditor', ['auditor']), '/ledger');
   await expect(page.getByRole('button', { name: 'Download' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'New export' })).toHaveCount(0);
+});
+
+test('the side bar marks the entry that a page belongs to', async ({ page, company }) => {
+  const current = page.getByRole('banner').locator('[aria-current="page"]');
+  await openConsole(page, company, company.finance, '/bank-accounts');
+  await expect(current).toHaveText(['Suppliers']);
+  await page.getByRole('link', { name: 'Ledger' }).click();
+  await page.getByRole('link', { name: 'Closing' }).click();
+  await expect(current).toHaveText(['Ledger']);
 });

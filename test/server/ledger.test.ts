@@ -83,6 +83,40 @@ test('a corrected coding is exported as the reversal of the old rows and the new
   ]);
 });
 
+test('finance is told of the invoices to be exported that have tax but no tax code', async () => {
+  const { finance, day, delivered, invoice } = await startStory();
+  const withTax = async (recoverableTax) => invoice(await delivered(), '595', { recoverableTax });
+  const lacking = (days) => finance.ledger.withoutTaxCode({ through: day(days) });
+  const none = { invoices: 0, requests: [] };
+  const beforeCodes = await withTax('95');
+  expect(await lacking()).toEqual(none);
+
+  await finance.taxCodes.create({ code: 'V19', name: 'Standard rate', rate: '19' });
+  const [odd, voided] = [await withTax('50'), await withTax('50'), await withTax('95'), await withTax()];
+  await finance.requests.voidInvoice(voided, voided.finance.invoices[0].id, BECAUSE);
+  expect([await lacking(), await lacking(-1)]).toEqual([
+    { invoices: 2, requests: [beforeCodes.number, odd.number] },
+    none,
+  ]);
+  await finance.ledger.export({ through: day() });
+  expect(await lacking()).toEqual(none);
+});
+
+test('verify names a fixed account that was changed in the database', async () => {
+  const { finance, services } = await startStory();
+  await finance.ledger.changeFixedAccounts({ bank: '1200', version: 1 });
+  expect(await findingsIn(services)).toEqual([]);
+  const { db } = services;
+  const faults = [];
+  const tampering = db.write(async () => {
+    await db.query.updateTable('fixedAccounts').set({ bank: '', card: '1800' }).execute();
+    await verifyAuditLog({ ...services, report: (_, fault) => faults.push(fault) });
+    throw new Error('Undo');
+  });
+  await expect(tampering).rejects.toThrow('Undo');
+  expect(faults).toEqual([expect.stringMatching(/account for the bank.*account for cards/)]);
+});
+
 test('the ZIP has each invoice’s files under the names in its rows, and says which are lost', async () => {
   const company = await startStory();
   const { services, finance, day, delivered, invoice } = company;

@@ -10,6 +10,8 @@ export function ledgerCalls({ call, endpoint }: Transport) {
     /** Send the same key again with a retry, and the answer is the same export. */
     export: (data: core.ThroughInput, key?: string) =>
       call<core.LedgerExport>('POST', '/ledger-exports', { data, key, timeout }),
+    withoutTaxCode: (params: core.ThroughInput) =>
+      call<core.WithoutTaxCode>('GET', '/ledger-exports/without-tax-code', { params }),
     fileEndpoint: (id: string, file: `journal.${core.SheetFormat}` | 'documents.zip') =>
       endpoint(`/ledger-exports/${encodeURIComponent(id)}/${file}`),
     dismissRestoreNotice: () => call<undefined>('DELETE', '/ledger-exports/restore-notice'),

@@ -1,6 +1,6 @@
 export const ACCESS = `
   req oth pre buy app fin adm
-  403 403 403 403 403 ok  ok   GET /{ledger-exports,closed-period,closed-period/unrecorded,fixed-accounts}
+  403 403 403 403 403 ok  ok   GET /{ledger-exports,ledger-exports/without-tax-code,closed-period,closed-period/unrecorded,fixed-accounts}
   403 403 403 403 403 ok  ok   GET /ledger-exports/{:id,:id/journal.csv,:id/journal.xlsx,:id/documents.zip}
   403 403 403 403 403 ok  403  POST /ledger-exports
   403 403 403 403 403 ok  403  DELETE /ledger-exports/restore-notice
@@ -13,6 +13,7 @@ export function goodCalls({ finance: as, day }) {
   return {
     'POST /ledger-exports': () => ({ as, body: { through: day() } }),
     'DELETE /ledger-exports/restore-notice': () => ({ as }),
+    'GET /ledger-exports/without-tax-code': () => ({ as, query: { through: day() } }),
     'GET /ledger-exports/:id': onOne,
     'GET /ledger-exports/:id/journal.csv': onOne,
     'GET /ledger-exports/:id/journal.xlsx': onOne,

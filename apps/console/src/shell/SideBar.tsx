@@ -1,6 +1,6 @@
 import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
 import { mdiCellphone, mdiLogout, mdiTranslate, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
-import { NavLink } from 'react-router';
+import { Link, matchPath, useLocation } from 'react-router';
 import { useCompany } from '../company/queries';
 import { useBankStatus } from '../features/bank-files/queries';
 import { useHasRenewals } from '../features/renewals/useHasRenewals';
@@ -34,6 +34,8 @@ export function SideBar() {
   const dark = useComputedColorScheme() === 'dark';
   const hasRenewals = useHasRenewals();
   const usesBank = useBankStatus()?.inUse ?? false;
+  const { pathname } = useLocation();
+  const isAt = (path?: string) => path !== undefined && matchPath({ path, end: path === '/' }, pathname) !== null;
   const pages = PAGES.filter(
     ({ needsRenewals, needsBank }) => (hasRenewals || !needsRenewals) && (usesBank || !needsBank),
   ).flatMap(({ entry, ...page }) => (entry && mayOpen(me, page) ? { ...page, entry } : []));
@@ -52,10 +54,15 @@ export function SideBar() {
       </div>
       {logoId && <img src={api.company.logoUrl(logoId)} alt="" className={classes.logo} />}
       <nav aria-label={t('sideBar.label')} className={classes.pages}>
-        {pages.map(({ path, entry: [title, icon] }) => (
-          <NavLink key={path} to={path} end={path === '/'} className={classes.entry}>
+        {pages.map(({ path, alsoCurrentAt, entry: [title, icon] }) => (
+          <Link
+            key={path}
+            to={path}
+            aria-current={isAt(path) || isAt(alsoCurrentAt) ? 'page' : undefined}
+            className={classes.entry}
+          >
             <Entry icon={icon} label={t(title)} />
-          </NavLink>
+          </Link>
         ))}
       </nav>
       <a href="/app/" className={classes.entry}>

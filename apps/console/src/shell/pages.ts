@@ -49,6 +49,8 @@ export interface ConsolePage {
   component: ComponentType;
   /** Its entry in the side bar. A page without one is reached only by links. */
   entry?: [title: Message, icon: string];
+  /** Another path whose pages belong to its entry. */
+  alsoCurrentAt?: string;
   /** Any one of these roles opens the page. An auditor opens it read-only. The server still checks every call. */
   roles: readonly Role[];
   /** These open it read-only too. */
@@ -129,7 +131,12 @@ export const PAGES: ConsolePage[] = [
   ...openTo(
     ['admin', 'finance'],
     [
-      { path: '/suppliers', component: SuppliersPage, entry: [msg('sideBar.suppliers'), icons.mdiStoreOutline] },
+      {
+        path: '/suppliers',
+        component: SuppliersPage,
+        entry: [msg('sideBar.suppliers'), icons.mdiStoreOutline],
+        alsoCurrentAt: '/bank-accounts',
+      },
       { path: '/suppliers/:id', component: SupplierPage },
     ],
   ),

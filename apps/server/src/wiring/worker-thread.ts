@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { Tinypool } from 'tinypool';
 import { findMatches } from '../features/bank-statements/find-matches';
+import { findWithoutTaxCode } from '../features/ledger/without-tax-code';
 import { REPORT_JOBS } from '../features/reports/jobs';
 import { readSpreadsheet, saveSpreadsheet } from '../features/spreadsheets/jobs';
 import { connect, type Location } from '../platform/database/connect';
@@ -10,7 +11,10 @@ import { REACTIONS } from './reactions';
 
 const db = await connect(Tinypool.workerData as Location, pino({ level: 'warn' }));
 
-export default jobRunner<JobContext>([...Object.values(REPORT_JOBS), findMatches, readSpreadsheet, saveSpreadsheet], {
-  db,
-  reactions: REACTIONS,
-});
+export default jobRunner<JobContext>(
+  [...Object.values(REPORT_JOBS), findMatches, findWithoutTaxCode, readSpreadsheet, saveSpreadsheet],
+  {
+    db,
+    reactions: REACTIONS,
+  },
+);

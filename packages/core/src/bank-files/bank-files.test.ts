@@ -105,6 +105,22 @@ test('the discount is taken as it was sent, however late the bank pays', () => {
   expect(order.timeline.slice(-2).map(({ kind }) => kind)).toEqual(['transfer_returned', 'payment_voided']);
 });
 
+test('an invoice that two files paid keeps its discount for as long as one of the payments stands', () => {
+  const order = withInvoices([]);
+  order.invoice('1000', { discountPercent: '2', discountUntil: order.data.today });
+  order.send(0);
+  order.settle('cancelled');
+  order.send(0);
+  order.settle('paid', 'T1');
+  order.settle('paid', 'T2');
+  expect(order.finance()).toMatchObject({ paid: '1960.00', discounts: '20.00', outstanding: '-980.00' });
+  order.passDays(3);
+  order.settle('returned', 'T1');
+  expect(order.finance()).toMatchObject({ paid: '980.00', discounts: '20.00', outstanding: '0.00' });
+  order.settle('returned', 'T2');
+  expect(order.finance()).toMatchObject({ paid: '0.00', discounts: '0.00', outstanding: '1000.00' });
+});
+
 test('the bank’s payment is recorded despite a hold and a return, and the difference is chased', () => {
   const order = withInvoices(['1000']);
   expect([order.send(0), order.hold(0), order.returnGoods([4]), order.settle('paid')]).toEqual(Array(4).fill('ok'));

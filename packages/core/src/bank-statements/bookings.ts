@@ -9,6 +9,8 @@ import { directionOf, isSameAccount, isTrue, moneyOf, type Direction, type State
 /** One transaction: an entry, or one of a batch's details. */
 export interface Booking {
   source: Statement['source'];
+  /** A bank may notify of one payment several times, but its statements (camt.053) show it once. */
+  onStatement: boolean;
   account: string;
   direction: Direction;
   booked: boolean;
@@ -95,7 +97,7 @@ const idsOf = (ids: readonly (string | undefined)[]) => [
 ];
 
 function bookingsOf(entry: AccountEntry, position: number): Booking[] {
-  const { statement, stated, booked, bookedOn } = entry;
+  const { statement, onStatement, stated, booked, bookedOn } = entry;
   const { source, account } = statement;
   const { batches, details } = stated;
   const lone = details.length === 1 ? details : [];
@@ -118,6 +120,7 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
     const texts = (isWhole ? movements : own).flatMap((each) => each.texts.flatMap(({ text }) => text ?? []));
     return {
       source,
+      onStatement,
       account,
       direction,
       booked,

@@ -22,6 +22,8 @@ export interface KnownTransfer {
   byHand: boolean;
   status: TransferStatus;
   paidOn: Day | null;
+  /** The booking day of its debit on the first statement (camt.053) that showed one. */
+  debitedOn: Day | null;
 }
 
 /** Something that a statement says of a bank file, and that proves nothing. */
@@ -119,8 +121,10 @@ export function byFile(booking: Booking, inFile: KnownTransfer[], taken: { has: 
   const sameAmount = inFile.filter((transfer) => comeTo(ordered, [transfer]));
   const samePayee = sameAmount.filter((transfer) => transfer.iban === iban);
   const alone = direction === 'in' || iban !== null ? sameAmount : [];
+  const free = samePayee.filter(({ endToEndId }) => !taken.has(endToEndId));
   const one =
-    samePayee.find(({ endToEndId }) => !taken.has(endToEndId)) ??
+    free.find(({ debitedOn }) => direction === 'in' || debitedOn === null || debitedOn === booking.bookedOn) ??
+    free[0] ??
     samePayee[0] ??
     (alone.length === 1 ? alone[0] : undefined);
   if (one) return { ...oneTransfer(booking, one), asBatch: true };

@@ -16,6 +16,7 @@ function booking(minor, { id, batchId, count = null, ...fields } = {}) {
   return {
     ...{
       source: 'camt053',
+      onStatement: true,
       account: ACCOUNT,
       direction: 'out',
       booked: true,
@@ -41,6 +42,7 @@ const file = (...statuses) =>
     amount: eur(100 * (index + 1)),
     status,
     paidOn: status === 'paid' ? DAY : null,
+    debitedOn: null,
     invoices: [],
   }));
 
@@ -90,6 +92,23 @@ test('what is already recorded is no news, and the bank has the last word on wha
   expect(proven([lump(300)], file('paid', 'failed'))).toBe('paid 2, alert cancelled_file 200');
   expect(proven([lump(300)], file('cancelled', 'cancelled'))).toBe('paid 1, paid 2, alert cancelled_file 300');
   expect(proven([lump(200)], file('cancelled', 'cancelled'))).toBe('other_total, alert cancelled_file 200');
+});
+
+test('a statement that debits a transfer on another day than an earlier one did shows a second payment', () => {
+  const debited = (...statuses) => file(...statuses).map((each) => ({ ...each, debitedOn: each.paidOn }));
+  const later = { bookedOn: '2031-03-12' };
+  const second = booking(100, { id: 1, ...later });
+  expect(proven([second], debited('paid', 'sent'))).toBe('alert paid_twice 100');
+  expect(proven([second, booking(100, { id: 1 })], debited('paid', 'sent'))).toBe('alert paid_twice 100');
+  expect(proven([lump(300, later)], debited('paid', 'paid'))).toBe('alert paid_twice 300');
+
+  expect(proven([booking(100, { id: 1 })], debited('paid', 'sent'))).toBe('');
+  expect(proven([{ ...second, onStatement: false }], debited('paid', 'sent'))).toBe('');
+  expect(proven([second], file('paid', 'paid'))).toBe('');
+  const [one, other] = debited('paid', 'sent');
+  const alike = [one, { ...other, amount: one.amount, iban: one.iban }];
+  expect(proven([lump(100, later)], alike)).toBe('');
+  expect(proven([lump(100, { ...later, iban: one.iban })], alike)).toBe('paid 2');
 });
 
 describe('suggestions', () => {

@@ -12,6 +12,7 @@ import {
   type Identified,
   type KnownTransfer,
 } from './identify-transfers';
+import { debitDays, type Debit } from './repeated-debits';
 import type { BankAlertKind } from './schemas';
 import { isSameAccount } from './statements';
 
@@ -37,6 +38,8 @@ export interface Proof {
   doubted: Set<Booking>;
   /** The transfers that a debit proves, whether or not that is news. */
   debitedIds: string[];
+  /** The transfers that a statement debits for the first time. With these days, a later one can show a second debit. */
+  firstDebits: { endToEndId: string; debitedOn: Day }[];
   paid: ProvenTransfer[];
   returned: ProvenTransfer[];
   doubts: (Doubt & { fileId: string })[];
@@ -44,10 +47,6 @@ export interface Proof {
 }
 
 const wasCalledOff = ({ status }: KnownTransfer) => status === 'cancelled' || status === 'failed';
-
-/** A bank may notify of one payment several times, but its statements show it once. */
-const isFurtherEntry = (one: Booking, other: Booking) =>
-  one.source === 'camt053' && other.source === 'camt053' && one.batch.position !== other.batch.position;
 
 /** What keeps a booking from proving transfers whose ids and amounts it has. */
 function doubtAbout(booking: Booking, { messageId: file, fromIban, supplier }: KnownTransfer): Doubt | undefined {
@@ -80,16 +79,15 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
   for (const transfer of known.filter(({ byHand }) => !byHand))
     if (!files.get(transfer.messageId)?.push(transfer)) files.set(transfer.messageId, [transfer]);
 
-  const debits = new Map<string, ProvenTransfer & { asBatch: boolean }>();
+  const debits = new Map<string, ProvenTransfer & { all: Debit[] }>();
   const returns = new Map<string, ProvenTransfer>();
   const [matched, doubted] = [new Set<Booking>(), new Set<Booking>()];
   const doubts: (Doubt & Pick<Identified, 'transfers'> & { fileId: string })[] = [];
   const alerts: NewAlert[] = [];
-  const repeated: ProvenTransfer[] = [];
 
   function alert(
     kind: BankAlertKind,
-    { bookedOn }: Booking,
+    { bookedOn }: Pick<Booking, 'bookedOn'>,
     file: { messageId: string; fileId?: string },
     amount: Money,
   ) {
@@ -130,9 +128,8 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
       const transfer = byId.get(endToEndId) ?? { endToEndId, ...rest };
       const earlier = debits.get(endToEndId);
       if (booking.direction === 'in') returns.set(endToEndId, { transfer, booking });
-      else if (!earlier) debits.set(endToEndId, { transfer, booking, asBatch });
-      else if (earlier.asBatch === asBatch && isFurtherEntry(earlier.booking, booking))
-        repeated.push({ transfer, booking });
+      else if (earlier) earlier.all.push({ booking, asBatch });
+      else debits.set(endToEndId, { transfer, booking, all: [{ booking, asBatch }] });
     }
   }
 
@@ -144,7 +141,13 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
     }
 
   const isBack = ({ endToEndId, status }: KnownTransfer) => status === 'returned' || returns.has(endToEndId);
-  for (const { transfer, booking } of repeated) alert('paid_twice', booking, transfer, transfer.amount);
+  const stillOpen = new Set(known.flatMap((each) => (asNowKnown(each).status === 'sent' ? each.fileId : [])));
+  const firstDebits: Proof['firstDebits'] = [];
+  for (const [endToEndId, { transfer, all }] of debits) {
+    const [debitedOn, ...later] = debitDays(transfer, all, stillOpen.has(transfer.fileId));
+    if (debitedOn && transfer.debitedOn === null) firstDebits.push({ endToEndId, debitedOn });
+    for (const bookedOn of later) alert('paid_twice', { bookedOn }, transfer, transfer.amount);
+  }
   for (const { transfer, booking } of debits.values())
     if (transfer.status === 'cancelled' || (transfer.status === 'failed' && !isBack(transfer)))
       alert('cancelled_file', booking, transfer, transfer.amount);
@@ -156,6 +159,7 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
     matched,
     doubted,
     debitedIds: [...debits.keys()],
+    firstDebits,
     paid: [...debits.values()].filter(({ transfer }) => canBecome(transfer.status, 'paid') && !isBack(transfer)),
     returned: [...returns.values()].filter(({ transfer }) => canBecome(transfer.status, 'returned')),
     doubts: [

@@ -3,6 +3,8 @@ import type { Entry, Statement } from './statements';
 
 export interface AccountEntry extends Entry {
   statement: Statement;
+  /** A camt.053 shows it, whichever file it was taken from. */
+  onStatement: boolean;
 }
 
 const keyOf = ({ statement, direction, booked, bookedOn, amount }: AccountEntry, minor = amount.minor) =>
@@ -46,21 +48,23 @@ function withoutListedSums(entries: readonly AccountEntry[]): AccountEntry[] {
     if (!days.get(keyOf(entry, 0))?.push(entry)) days.set(keyOf(entry, 0), [entry]);
     sums.set(entry.statement, days);
   }
-  const listed = new Set(
+  const listed = new Map(
     [...sums.values()]
       .flatMap((days) => [...days.values()])
-      .flatMap(([first, ...others]) => {
-        if (!first || others.length === 0) return [];
-        return keyOf(
-          first,
-          others.reduce((total, { amount }) => total + amount.minor, first.amount.minor),
-        );
+      .flatMap((parts) => {
+        const [first, second] = parts;
+        const minor = parts.reduce((total, { amount }) => total + amount.minor, 0);
+        return first && second ? [[keyOf(first, minor), parts] as const] : [];
       }),
   );
   const isSum = ({ statement, stated, direction }: AccountEntry) =>
     statement.source === 'camt053' &&
     stated.details.every(({ creditorIban, debtorIban }) => !(direction === 'out' ? creditorIban : debtorIban));
-  return entries.filter((entry) => !(listed.size > 0 && isSum(entry) && listed.delete(keyOf(entry))));
+  return entries.filter((entry) => {
+    if (listed.size === 0 || !isSum(entry)) return true;
+    for (const part of listed.get(keyOf(entry)) ?? []) part.onStatement = true;
+    return !listed.delete(keyOf(entry));
+  });
 }
 
 /** The entries of all statements in order, with each movement of money once, however many of them show it. */
@@ -70,7 +74,8 @@ export function distinctEntries(statements: readonly Statement[]): AccountEntry[
   for (const statement of statements) {
     const unpaired = new Map<string, Set<AccountEntry>>();
     const added: AccountEntry[] = [];
-    for (const entry of statement.entries.map((each) => ({ ...each, statement }))) {
+    const onStatement = statement.source === 'camt053';
+    for (const entry of statement.entries.map((each) => ({ ...each, statement, onStatement }))) {
       const key = keyOf(entry);
       const alike = unpaired.get(key) ?? new Set(earlier.get(key));
       unpaired.set(key, alike);
@@ -78,6 +83,7 @@ export function distinctEntries(statements: readonly Statement[]): AccountEntry[
       if (!same) added.push(entry);
       else {
         alike.delete(same);
+        same.onStatement ||= onStatement;
         const batches = same.stated.batches.length > 0 ? same.stated.batches : entry.stated.batches;
         same.stated = { ...same.stated, batches, details: joinedDetails(same, entry) };
       }

@@ -144,6 +144,31 @@ export function discountCredits(
   });
 }
 
+/**
+ * An invoice that was paid twice has its discount once. So when the payment that took it is voided, it goes to another
+ * that the bank made with the discount taken off. `context` is as after the void.
+ */
+export function discountsPassedOn(context: ActionContext, voided: readonly Invoice[]): Invoice[] {
+  const { invoices, payments, transferItems } = context.purchase;
+  const unpaid = { ...context, purchase: { ...context.purchase, payments: [], transferItems: [] } };
+  return voided.flatMap(({ creditsInvoiceId }) => {
+    if (notVoided(invoices).some((each) => each.paymentId && each.creditsInvoiceId === creditsInvoiceId)) return [];
+    for (const { invoiceId, paymentId, discount } of transferItems) {
+      const payment = notVoided(payments).find(({ id }) => id === paymentId);
+      if (payment && invoiceId === creditsInvoiceId && discount.minor > 0)
+        return discountCredits(unpaid, payment, [{ invoiceId, amount: discount }]);
+    }
+    return [];
+  });
+}
+
+export function aboutPassedOn(credits: readonly Invoice[]): Pick<TimelineEntry, 'discountsPassedOn'> {
+  const discountsPassedOn = credits.flatMap(({ id, creditsInvoiceId: invoiceId, paymentId, number, amount }) =>
+    invoiceId && paymentId ? { id, invoiceId, paymentId, number, amount: toAmount(amount) } : [],
+  );
+  return discountsPassedOn.length > 0 ? { discountsPassedOn } : {};
+}
+
 /** What the timeline says of a payment's discounts. */
 export function aboutDiscounts(credits: readonly Invoice[]): Pick<TimelineEntry, 'discounts' | 'codings'> {
   const discounts = credits.flatMap(({ id, creditsInvoiceId: invoiceId, number, amount }) =>

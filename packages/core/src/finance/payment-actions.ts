@@ -1,17 +1,18 @@
 import { msg } from '@countersign/messages';
+import { sealedCodings } from '../coding/invoice-coding';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type ActionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, entryDays } from '../model/entries';
 import { hasRoomFor, MOST_PER_REQUEST } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
-import { itemOf, replacing, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, replacing, type Purchase } from '../model/purchase';
 import { money, negate, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
 import { checkLeavesWhatIsAtBank } from './at-bank';
 import { aboutPayment, bookPayment } from './book-payment';
-import { aboutDiscounts, impliedDiscount, spreadDiscount } from './discounts';
+import { aboutDiscounts, aboutPassedOn, discountsPassedOn, impliedDiscount, spreadDiscount } from './discounts';
 import { isDisputed } from './disputes';
 import type { PaymentInput } from './input-schemas';
 import { outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
@@ -142,16 +143,25 @@ export const recordPayment: Effect<PaymentInput> = (context, input) => {
   );
 };
 
-/** The discounts that the payment took are voided with it. */
-export function paymentVoided({ purchase, data, itemId }: ActionContext, { comment }: CommentInput): ActionResult {
+/** The discounts that the payment took are voided with it, and another payment of their invoices may then take them. */
+export function paymentVoided(context: ActionContext, { comment }: CommentInput): ActionResult {
+  const { purchase, data, itemId } = context;
   const payment = { ...itemOf(purchase.payments, itemId), voidedAt: data.now };
-  const isItsDiscount = ({ paymentId }: Invoice) => paymentId === payment.id;
+  const taken = purchase.invoices.filter(({ paymentId }) => paymentId === payment.id);
+  const payments = replacing(purchase.payments, payment);
+  const invoices = purchase.invoices.map((each) => (taken.includes(each) ? { ...each, voidedAt: data.now } : each));
+  const passedOn = discountsPassedOn({ ...context, purchase: { ...purchase, payments, invoices } }, taken);
   const set = {
-    payments: replacing(purchase.payments, payment),
-    invoices: purchase.invoices.map((each) => (isItsDiscount(each) ? { ...each, voidedAt: data.now } : each)),
+    payments,
+    invoices: [...invoices, ...passedOn],
     ...(payment.lastInvoice && { invoicingClosedOn: null }),
   };
-  const about = { ...aboutPayment(payment), ...aboutDiscounts(purchase.invoices.filter(isItsDiscount)) };
+  const about = {
+    ...aboutPayment(payment),
+    ...aboutDiscounts(taken),
+    ...aboutPassedOn(passedOn),
+    ...sealedCodings([...taken, ...passedOn]),
+  };
   return actionResult({ kind: 'payment_voided', ...about, comment }, withLapsedDecisions(purchase, set));
 }
 

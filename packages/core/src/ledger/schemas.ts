@@ -39,6 +39,12 @@ export const Unrecorded = z.object({
 });
 export type Unrecorded = z.infer<typeof Unrecorded>;
 
+export const WithoutTaxCode = z.object({
+  invoices: z.number().describe('Those that the next export would hold. 0 if the company keeps no tax codes.'),
+  requests: z.array(z.string()).describe('The numbers of their first ten requests.'),
+});
+export type WithoutTaxCode = z.infer<typeof WithoutTaxCode>;
+
 export const FIXED_ACCOUNTS = [
   'payables',
   'bank',

@@ -35,6 +35,8 @@ export const ReviewApprovalView = z.object({
   isPreApproval: z.boolean(),
 });
 
+const SealedDiscount = z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: AmountSchema });
+
 const SealedCodingRow = z.object({
   ledgerAccountId: z.string().nullable(),
   taxCodeId: z.string().nullable(),
@@ -122,9 +124,9 @@ export const TimelineEntry = z.object({
   despite: z.array(z.enum(HOLD_CAUSES)).optional(),
   beyondApproval: z.boolean().optional(),
   /** The credits for the discounts that a payment took. They are voided with it. */
-  discounts: z
-    .array(z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: AmountSchema }))
-    .optional(),
+  discounts: z.array(SealedDiscount).optional(),
+  /** The new credits of other payments that settle the same invoices, once a voided payment has given up its discounts. */
+  discountsPassedOn: z.array(SealedDiscount.extend({ paymentId: z.string() })).optional(),
   bankFile: z
     .object({ id: z.string(), messageId: z.string(), sha256: z.string() })
     .optional()

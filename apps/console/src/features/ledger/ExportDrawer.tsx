@@ -1,16 +1,30 @@
 import { lastMonthEnd, ThroughInput, type LedgerExport } from '@countersign/core';
 import { Text } from '@mantine/core';
 import { mdiBookArrowRightOutline } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormDrawer } from '../../forms/FormDrawer';
 import { TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api, randomText } from '../../services/api';
 import { useMe } from '../../services/session';
+import { Banner } from '../../ui/Banner';
 import { download } from '../../ui/download';
 import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { toast } from '../../ui/toast';
+
+function WithoutTaxCode({ through }: ThroughInput) {
+  const { data } = useQuery({
+    queryKey: ['without-tax-code', through],
+    queryFn: () => api.ledger.withoutTaxCode({ through }),
+    enabled: ThroughInput.safeParse({ through }).success,
+  });
+  if (!data?.invoices) return null;
+  const { invoices: count, requests } = data;
+  return <Banner tone="amber">{t('ledgerPage.exports.withoutTaxCode', { count, requests })}</Banner>;
+}
 
 export function ExportDrawer({ latest, onClose }: { latest: LedgerExport | undefined; onClose: () => void }) {
   const { today } = useMe().company;
@@ -30,6 +44,7 @@ export function ExportDrawer({ latest, onClose }: { latest: LedgerExport | undef
       onClose();
     },
   });
+  const chosen = useWatch({ control: form.control, name: 'through' });
 
   return (
     <FormDrawer
@@ -48,6 +63,7 @@ export function ExportDrawer({ latest, onClose }: { latest: LedgerExport | undef
         disabled={form.maybeSaved}
         first
       />
+      <WithoutTaxCode through={chosen} />
       <Text c="dimmed">{t('ledgerPage.exports.drawerHint')}</Text>
     </FormDrawer>
   );

@@ -168,6 +168,7 @@ export const SUBJECTS: Subject[] = [
       'GET /ledger-exports/:id': 'Read an export',
       'GET /ledger-exports/:id/journal.*': 'Download an export’s journal as $1',
       'GET /ledger-exports/:id/documents.zip': 'Download an export’s journal with its invoices’ files',
+      'GET /ledger-exports/without-tax-code': 'Count the invoices to be exported that have tax but no tax code',
       'GET /closed-period': 'Read which days are closed',
       'GET /closed-period/unrecorded': 'Count what should be recorded before a day is closed',
       'PUT /closed-period': 'Close every day up to one that has passed, for good',

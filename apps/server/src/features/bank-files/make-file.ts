@@ -62,6 +62,7 @@ async function storeFile(
     newAccount: bit(transfer.newAccount),
     status: 'sent',
     paidOn: null,
+    debitedOn: null,
   }));
   await insertFile(db, file);
   for (const row of rows) await insertTransfer(db, row);

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { expect, test, vi } from 'vitest';
 import { ibanOf } from '../../../../../test/support/bank-files';
 import { statements } from '../../../../../test/support/bank-statements';
 import { debitOf, statementForm } from '../../../../../test/support/camt';
@@ -127,6 +128,58 @@ test('a cancelled file that the bank paid raises an alert, and its invoices cann
     { resolved: { by: 'Ada Admin', ...BECAUSE } },
   ]);
   expect(await findingsIn(services)).toEqual([]);
+});
+
+test('a second debit on another day raises one alert, and a payment of a closed month a warning', async () => {
+  const { bank, read, finance, services, day, passDays } = await startBanking();
+  const [file, byHand] = [await bank.send(await bank.payable()), await bank.send(await bank.payable())];
+  await bank.confirm(byHand);
+  await passDays(3);
+  await finance.ledger.close({ through: day(-2) });
+  const entries = [file, byHand].flatMap(({ transfers }) => transfers.map(debitOf));
+  const on = (days, kind) => read(entries, { day: day(days), kind });
+
+  expect((await on(-3, '054')).warnings).toMatchObject([{ code: 'closed_month' }]);
+  for (const same of [await on(-2), await on(-2), await on(-1, '054')])
+    expect(same).toMatchObject({ alerts: [], warnings: [] });
+  expect(await on(0)).toMatchObject({ paid: { invoices: 0 }, alerts: Array(2).fill({ code: 'paid_twice' }) });
+  expect([(await on(0)).alerts, (await on(-2)).alerts]).toEqual([[], []]);
+  expect((await finance.bankStatements.alerts()).items).toMatchObject(
+    Array(2).fill({ bookedOn: day(), amount: '1000.00' }),
+  );
+  expect(await findingsIn(services)).toEqual([]);
+});
+
+test('a discount passes to the payment that stands when the other comes back', async () => {
+  const { bank, read, finance, services, day, delivered, invoice } = await startBanking();
+  await finance.ledgerAccounts.create({ code: '4985', name: 'Tools' });
+  const request = await invoice(await delivered(), '1000', { discountPercent: '2', discountUntil: day() });
+  const first = await bank.send(request);
+  await finance.bankFiles.cancel(first.id, BECAUSE);
+  const second = await bank.send(await finance.requests.get(request.id));
+  for (const { transfers } of [first, second]) await read(transfers.map(debitOf));
+  await read([{ ...debitOf(first.transfers[0]), credit: true, returned: 'AC04' }]);
+  expect((await finance.requests.get(request.id)).finance).toMatchObject({ discounts: '20.00', outstanding: '0.00' });
+  expect(await findingsIn(services)).toEqual([]);
+});
+
+test('a file that is cancelled while its statement is being recorded still raises the alert', async () => {
+  const { bank, read, finance, services, otherSupplier } = await startBanking();
+  const files = [];
+  for (let count = 0; count < 8; count++) files.push(await bank.send(await bank.payable()));
+  const last = await bank.send(await bank.payable(await otherSupplier()));
+  const { db } = services;
+  const write = db.write.bind(db);
+  const inTransaction = new AsyncLocalStorage();
+  const spy = vi.spyOn(db, 'write').mockImplementation(async (work) => {
+    if (inTransaction.getStore()) return write(work);
+    const result = await inTransaction.run(true, write, work);
+    if (result?.paid?.length === files.length) await finance.bankFiles.cancel(last.id, BECAUSE);
+    return result;
+  });
+  const result = await read([...files, last].flatMap(({ transfers }) => transfers.map(debitOf)));
+  spy.mockRestore();
+  expect(result).toMatchObject({ paid: { invoices: 9 }, alerts: [{ code: 'cancelled_file' }] });
 });
 
 test('suggestions are recorded once, and an accepted debit is not suggested for the next invoice', async () => {

@@ -66,6 +66,7 @@ export async function knownTransfers(
         'byHand',
         'status',
         'paidOn',
+        'debitedOn',
       ])
       .where('fileId', '=', fileId)
       .orderBy('position')

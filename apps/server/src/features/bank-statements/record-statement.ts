@@ -1,4 +1,13 @@
-import { statementWarnings, toAmount, totalsPerCurrency, type BankStatementResult } from '@countersign/core';
+import {
+  countsOn,
+  isClosed,
+  isPayment,
+  statementWarnings,
+  toAmount,
+  totalsPerCurrency,
+  type BankStatementResult,
+  type Booking,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
@@ -23,6 +32,14 @@ async function warningsAbout(db: Database, caller: Caller, { statements, leftOut
       message: t('statementFile.leftOut', { name, problem: t(problem) }),
     })),
   ];
+}
+
+function closedMonthWarning(caller: Caller, bookings: readonly Booking[]) {
+  const { closedThrough } = caller.company;
+  const late = bookings.find((booking) => isPayment(booking) && isClosed(booking.bookedOn, closedThrough));
+  if (!late) return [];
+  const firstOpen = countsOn(late.bookedOn, closedThrough);
+  return [{ code: 'closed_month', message: translatorFor(caller)('statement.closedMonth', { firstOpen }) }];
 }
 
 /** Records all that a statement proves, and then looks for what its other bookings may be. */
@@ -52,6 +69,7 @@ export async function recordStatement(
   const matches = found.suggested.flatMap(({ index, ...match }) =>
     others[index] ? { ...match, booking: others[index] } : [],
   );
+  const newPayments = [...news.paid, ...matches].map(({ booking }) => booking);
   return {
     debits: bookings
       .filter(({ booked, direction }) => booked && direction === 'out')
@@ -69,6 +87,6 @@ export async function recordStatement(
     doubts: news.doubts.map((doubt) => ({ ...doubt, message: t(doubt.message) })),
     alerts: news.alerts.map((alert) => ({ code: alert.kind, message: alertText(t, alert) })),
     suggestions: toSuggestions(secretKey, matches, others),
-    warnings: await warningsAbout(db, caller, read),
+    warnings: [...(await warningsAbout(db, caller, read)), ...closedMonthWarning(caller, newPayments)],
   };
 }

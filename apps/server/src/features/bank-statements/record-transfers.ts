@@ -14,6 +14,7 @@ import {
 import type { Caller } from '../../company/caller';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
+import { batchesOf } from '../../platform/event-loop-turns';
 import { translatorFor } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { ownIdPrefix } from '../bank-files/own-ids';
@@ -69,6 +70,12 @@ function nextToPay({ paid, alerts }: News): ProvenTransfer[] {
   return next;
 }
 
+async function noteFirstDebits(db: Database, { firstDebits }: News): Promise<void> {
+  for (const [debitedOn, ofDay] of groupBy(firstDebits, (each) => each.debitedOn))
+    for (const ids of batchesOf(ofDay.map(({ endToEndId }) => endToEndId)))
+      await db.query.updateTable('bankTransfers').set({ debitedOn }).where('endToEndId', 'in', ids).execute();
+}
+
 /** Inside `writeWithBank`. Gives the transfers that it has marked as paid. */
 async function recordSome(services: Services, caller: Caller, news: News): Promise<ProvenTransfer[]> {
   const { company } = caller;
@@ -86,13 +93,30 @@ async function recordSome(services: Services, caller: Caller, news: News): Promi
       paidOn: paymentDay(booking.bookedOn, company.today),
     })),
   ]);
+  await noteFirstDebits(services.db, news);
   await raiseAlerts(services, caller, news.alerts);
   tellOfReturns(services, caller, news.returned);
   await sendRemittanceAdvice(services, caller, await paymentsOfTransfers(services.db, changed));
   return paid;
 }
 
-/** Each transaction works out afresh what is left to do, so others may confirm, cancel or read the same file in between. */
+async function areAsProven(db: Database, proven: readonly ProvenTransfer[]): Promise<boolean> {
+  for (const some of batchesOf(proven)) {
+    const statuses = new Map(some.map(({ transfer }) => [transfer.endToEndId, transfer.status]));
+    const stored = await db.query
+      .selectFrom('bankTransfers')
+      .select(['endToEndId', 'status'])
+      .where('endToEndId', 'in', [...statuses.keys()])
+      .execute();
+    if (stored.some(({ endToEndId, status }) => statuses.get(endToEndId) !== status)) return false;
+  }
+  return true;
+}
+
+/**
+ * Others may confirm, cancel or read the same file between two transactions. One that finds its transfers changed works
+ * out afresh what is left to do.
+ */
 export async function recordTransfers(
   services: Services,
   signedIn: Caller,
@@ -106,15 +130,18 @@ export async function recordTransfers(
   if (dryRun || ours.length === 0) return newsIn(db, ours, prefix);
 
   const done: Pick<News, 'paid' | 'returned' | 'alerts'> = { paid: [], returned: [], alerts: [] };
+  let left: News | undefined;
   for (;;) {
     const { news, paid } = await writeWithBank(services, signedIn, async (caller) => {
-      const now = await newsIn(db, ours, prefix);
+      const now = left && (await areAsProven(db, nextToPay(left))) ? left : await newsIn(db, ours, prefix);
       return { news: now, paid: await recordSome(services, caller, now) };
     });
     done.paid.push(...paid);
     done.returned.push(...news.returned);
     done.alerts.push(...news.alerts);
     if (paid.length === news.paid.length) return { ...news, ...done };
+    const unpaid = news.paid.filter((each) => !paid.includes(each));
+    left = { ...news, paid: unpaid, returned: [], alerts: [], firstDebits: [] };
     await otherCalls();
   }
 }

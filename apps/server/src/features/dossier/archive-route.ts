@@ -16,6 +16,7 @@ import { REPORT_JOBS } from '../reports/jobs';
 import { asking } from '../reports/report-query';
 import { findSession } from '../sign-in/sessions';
 import { archiveEntries, type ArchivedRequest } from './archive';
+import { invoiceOriginals } from './invoice-originals';
 import { drawDossier } from './job';
 import { readRecord } from './record';
 
@@ -37,7 +38,7 @@ async function* drawn(services: Services, { call, caller }: Pick<FastifyRequest,
       const { record, files } = await readRecord(services, await callerNow(services, caller), id);
       return {
         request: record.request,
-        files,
+        files: [...files, ...(await invoiceOriginals(services.db, seq, files))],
         dossier: await runPdfJob(ownShare, drawDossier, JSON.stringify(record)),
       };
     });

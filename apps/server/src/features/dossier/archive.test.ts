@@ -1,23 +1,29 @@
 import { createHash } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { MOST_DOSSIERS } from '@countersign/core';
+import { MAX_FILES_PER_REQUEST, MOST_DOSSIERS } from '@countersign/core';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { readPdf } from '../../../../../test/support/documents';
+import { invoicing } from '../../../../../test/support/incoming-invoices';
 import { fileForm, SAMPLES } from '../../../../../test/support/sample-files';
 import { startCompany } from '../../../../../test/support/server';
+import { startStory } from '../../../../../test/support/stories';
 import { folderNamer } from './entry-names';
 
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-async function download(person, query = '') {
-  const reply = await person.fetch('GET', `/dossiers.zip?${query}`);
+async function unzipped(reply) {
   const zip = await fromBufferPromise(Buffer.from(await reply.arrayBuffer()));
   const files = {};
   for await (const entry of zip.eachEntry())
     files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
+  return files;
+}
+
+async function download(person, query = '') {
+  const files = await unzipped(await person.fetch('GET', `/dossiers.zip?${query}`));
   const [headers, ...rows] = (await readXlsx(files['Index.xlsx'])).sheets[0].rows;
   return { files, index: rows.map((row) => Object.fromEntries(headers.map((header, at) => [header, row[at]]))) };
 }
@@ -53,6 +59,26 @@ test('the ZIP has what the caller sees of the filtered list, with an index that 
   expect(String(damaged.files['MISSING OR CHANGED FILES.txt'])).toMatch(
     /^2 files.*Ölçü.pdf: Missing.*\(2\).PDF: Changed/s,
   );
+});
+
+test('both ZIPs have an invoice’s original, although its request had no room for another file', async () => {
+  const story = await startStory();
+  const { requester, finance, delivered, day } = story;
+  const { xmlFor, addFile } = invoicing(story);
+  const order = await delivered();
+  for (let count = 0; count < MAX_FILES_PER_REQUEST; count++)
+    await requester.files.upload(fileForm({ requestId: order.id }));
+  const xml = xmlFor(order);
+  const { version } = await finance.requests.get(order.id);
+  const recorded = await finance.incomingInvoices.record((await addFile(xml)).id, { requestId: order.id, version });
+  expect(recorded.files).toHaveLength(MAX_FILES_PER_REQUEST);
+
+  const { files, index } = await download(finance);
+  expect(index.at(-1)).toMatchObject({ 'SHA-256': sha256(xml) });
+  expect(String(files[index.at(-1).Path])).toBe(String(xml));
+  const { id } = await finance.ledger.export({ through: day() });
+  const forLedger = await unzipped(await finance.fetch('GET', `/ledger-exports/${id}/documents.zip`));
+  expect(String(Object.values(forLedger).at(-1))).toBe(String(xml));
 });
 
 test('a list above the limit is refused, and not cut short', async () => {

@@ -11,10 +11,15 @@ import { toXlsx } from '../spreadsheets/send-table';
 import { indexTable, problemReport, type IndexRow } from './archive-index';
 import { folderNamer } from './entry-names';
 
+export type ArchivedFile = Pick<
+  StoredFile,
+  'id' | 'name' | 'sizeBytes' | 'sha256' | 'storagePath' | 'uploadedAt' | 'ownerName' | 'hidden'
+>;
+
 export interface ArchivedRequest {
   request: RequestDetail;
   dossier: PdfFile;
-  files: readonly StoredFile[];
+  files: readonly ArchivedFile[];
 }
 
 const streamOf = (bytes: Uint8Array) => Readable.from([bytes], { objectMode: false });

@@ -20,7 +20,7 @@ export async function readFixedAccounts(db: Database): Promise<FixedAccounts> {
   return (await db.query.selectFrom('fixedAccounts').select(columns).executeTakeFirst()) ?? NONE_ENTERED;
 }
 
-const audited = (accounts: FixedAccounts) =>
+export const auditedFixedAccounts = (accounts: FixedAccounts = NONE_ENTERED) =>
   Object.fromEntries(FIXED_ACCOUNTS.map((name) => [`${name}InLedger`, accounts[name]]));
 
 export async function changeFixedAccounts(
@@ -37,6 +37,6 @@ export async function changeFixedAccounts(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(after))
     .execute();
   const subject = { subject: 'company', subjectId: 'company', subjectName: company.name } as const;
-  await audit({ ...subject, before: audited(before), after: audited(after) });
+  await audit({ ...subject, before: auditedFixedAccounts(before), after: auditedFixedAccounts(after) });
   return after;
 }

@@ -5,6 +5,7 @@ import { ById } from '../../platform/http/params';
 import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { translatorFor } from '../../platform/messages';
+import { forCall } from '../../platform/workers/for-call';
 import { zipStream } from '../../platform/zip-stream';
 import type { Services } from '../../purchases/services';
 import { administer } from '../administration/administer';
@@ -18,6 +19,7 @@ import { listExports, loadExport } from './read-exports';
 import { dismissLedgerNotice, restoredBackupOf } from './restore-notice';
 import { inItsTurn } from './take-turns';
 import { findUnrecorded } from './unrecorded';
+import { findWithoutTaxCode } from './without-tax-code';
 
 export function ledgerRoutes(app: Http, services: Services): void {
   const { db } = services;
@@ -42,6 +44,15 @@ export function ledgerRoutes(app: Http, services: Services): void {
       const id = await inItsTurn(services, caller, (current) => beginExport(db, current, through, once));
       return loadExport(db, id);
     },
+  );
+
+  app.get(
+    '/ledger-exports/without-tax-code',
+    { schema: { querystring: core.ThroughInput, response: { 200: core.WithoutTaxCode } } },
+    ({ call, caller, query }) =>
+      core.activeTaxCodes(caller.company).length > 0
+        ? forCall(services.workers, call).run(findWithoutTaxCode, query)
+        : { invoices: 0, requests: [] },
   );
 
   app.delete('/ledger-exports/restore-notice', async ({ caller }, reply) => {

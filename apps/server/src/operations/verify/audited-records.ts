@@ -1,11 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { codeAndName, flatSupplier, NO_ADDRESS, shortIban, toDecimal, type AuditEntry } from '@countersign/core';
+import {
+  codeAndName,
+  FIXED_ACCOUNTS,
+  flatSupplier,
+  NO_ADDRESS,
+  shortIban,
+  toDecimal,
+  type AuditEntry,
+} from '@countersign/core';
 import { toSupplierAccount } from '../../company/bank-accounts';
 import { readCodingLists } from '../../company/coding-lists';
 import { toUser } from '../../company/people';
 import { toCategory } from '../../company/review-policy';
 import { loadSuppliers, toDispute, toSupplier } from '../../company/suppliers';
 import { auditedAccount } from '../../features/bank-accounts/store';
+import { auditedFixedAccounts, readFixedAccounts } from '../../features/ledger/fixed-accounts';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
@@ -42,7 +51,16 @@ const COMPARED = {
     'enteredByAdministrator',
     'confirmedById',
   ],
-  company: ['taxNumber', 'iban', 'bic', 'accountHolder', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
+  company: [
+    'taxNumber',
+    'iban',
+    'bic',
+    'accountHolder',
+    'currency',
+    'invoiceTolerancePercent',
+    'secondApprovalAbove',
+    ...FIXED_ACCOUNTS.map((name) => `${name}InLedger` as const),
+  ],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
   cost_centre: ['code', 'ownerId'],
@@ -57,7 +75,7 @@ type Subject = keyof typeof COMPARED;
 const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
   supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null, creditorNumber: '' },
   category: { ledgerAccountId: null },
-  company: { taxNumber: '', iban: null, bic: null, accountHolder: null },
+  company: { taxNumber: '', iban: null, bic: null, accountHolder: null, ...auditedFixedAccounts() },
   cost_centre: { ownerId: null },
 };
 
@@ -117,7 +135,7 @@ async function* storedRecords(db: Database): StoredRecords {
         { ...flatSupplier(toSupplier(row)), paymentHold: toDispute(row)?.reason ?? null },
       ];
   for (const row of await db.query.selectFrom('company').selectAll().execute())
-    yield ['company', 'company', row.name, row];
+    yield ['company', 'company', row.name, { ...row, ...auditedFixedAccounts(await readFixedAccounts(db)) }];
   for (const row of await db.query.selectFrom('exchangeRates').selectAll().execute())
     yield ['exchange_rate', row.currency, row.currency, row];
   const delegations = db.query.selectFrom('delegations').innerJoin('users', 'users.id', 'fromUserId');

@@ -39,20 +39,32 @@ export function withSplitOffers(entries: TimelineEntry[]): TimelineEntry[] {
 /** The timeline with an entry for each payment that came with its invoice, and each discount that came with its payment. */
 export function withJointEntries(entries: TimelineEntry[]): TimelineEntry[] {
   return entries.flatMap<TimelineEntry>((entry) => {
-    const { kind, stage, actor, at, itemId = '', payment, beyondApproval, discounts = [] } = entry;
+    const {
+      kind,
+      stage,
+      actor,
+      at,
+      itemId = '',
+      payment,
+      beyondApproval,
+      discounts = [],
+      discountsPassedOn = [],
+    } = entry;
     const about = { stage, actor, at };
     if (payment) {
       const { id, amount } = payment;
       return [entry, { ...about, kind: 'payment_recorded', itemId: id, amount, invoiceIds: [itemId], beyondApproval }];
     }
-    const credits = discounts.map(({ id, invoiceId, number, amount }): TimelineEntry => ({
-      ...about,
-      kind: kind === 'payment_voided' ? 'invoice_voided' : 'credit_note_recorded',
-      itemId: id,
-      subject: number,
-      amount,
-      invoiceIds: [invoiceId],
-    }));
+    const credits = [...discounts, ...discountsPassedOn].map(
+      ({ id, invoiceId, number, amount }, index): TimelineEntry => ({
+        ...about,
+        kind: kind === 'payment_voided' && index < discounts.length ? 'invoice_voided' : 'credit_note_recorded',
+        itemId: id,
+        subject: number,
+        amount,
+        invoiceIds: [invoiceId],
+      }),
+    );
     return [entry, ...credits];
   });
 }

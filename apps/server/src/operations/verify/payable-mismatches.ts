@@ -85,11 +85,12 @@ const checkPaymentTerms: Check = function* ({ purchase }, timeline) {
     const [sealed] = history;
     if (!sealed) continue;
     const taker = timeline.find(({ discounts }) => discounts?.some(({ id }) => id === invoice.id));
+    const passedOn = timeline.flatMap((entry) => entry.discountsPassedOn ?? []).find(({ id }) => id === invoice.id);
     const hasSameTerms =
       invoice.directDebit === (sealed.directDebit ?? false) &&
       invoice.discountPercent === (sealed.discountPercent ?? null) &&
       invoice.discountUntil === (sealed.discountUntil ?? null) &&
-      invoice.paymentId === (taker?.itemId ?? null);
+      invoice.paymentId === (taker?.itemId ?? passedOn?.paymentId ?? null);
     if (!hasSameTerms) yield msg('verify.item.otherTerms', { item });
 
     const last = history.findLast(

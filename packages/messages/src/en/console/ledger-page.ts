@@ -15,6 +15,10 @@ export const ledgerPage = {
     emptyHint: 'An export is a journal of everything that no earlier export had. The invoices’ documents come with it.',
     drawerHint:
       'The export takes every entry up to this day that no earlier export had, and reverses those that were voided or recoded since. You can download it again at any time.',
+    withoutTaxCode_one:
+      '{{count, number}} invoice has tax but no tax code. Correct it in the app before you export: {{requests, and}}.',
+    withoutTaxCode_other:
+      '{{count, number}} invoices have tax but no tax code. Correct them in the app before you export, starting with {{requests, and}}.',
     submit: 'Export',
     made_one: 'Export {{number}} has {{count}} entry',
     made_other: 'Export {{number}} has {{count}} entries',

@@ -5,6 +5,8 @@ export const statement = {
   unbalanced: 'The entries of statement {{id}} do not add up to its closing balance, so some may be missing.',
   unreadableEntries_one: '{{count, number}} entry was left out, because its amount or its date cannot be read.',
   unreadableEntries_other: '{{count, number}} entries were left out, because their amounts or dates cannot be read.',
+  closedMonth:
+    'This statement has payments of a closed month. They keep their dates, and count on {{firstOpen, day}} in the books.',
   otherAmount:
     'The transfer to {{supplier}} was for {{amount, money}}, but the bank booked {{booked, money}}. Check it with the bank, then confirm the file by hand.',
   otherAmountBack:

@@ -33,6 +33,7 @@ import { coding } from './032-coding';
 import { ledger } from './033-ledger';
 import { languages } from './034-languages';
 import { shardsAndSearch } from './035-shards-and-search';
+import { debitDays } from './036-debit-days';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -71,4 +72,5 @@ export const MIGRATIONS: Migrations = {
   '033-ledger': ledger,
   '034-languages': languages,
   '035-shards-and-search': shardsAndSearch,
+  '036-debit-days': debitDays,
 };

@@ -40,6 +40,8 @@ export interface BankFileTables {
     newAccount: Bit;
     status: TransferStatus;
     paidOn: Day | null;
+    /** The booking day of its debit on the first statement (camt.053) that showed one. */
+    debitedOn: Day | null;
   };
   transferItems: OfRequest & Omit<TransferItem, 'amount' | 'discount'> & { amount: number; discount: number };
   /** One row, from a restore until finance has checked the bank for files that the backup did not hold. */

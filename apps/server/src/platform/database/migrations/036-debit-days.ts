@@ -1,0 +1,5 @@
+import type { Migration } from './tools';
+
+export const debitDays: Migration = async ({ addColumn }) => {
+  await addColumn('bankTransfers', 'debitedOn', 'text?');
+};
