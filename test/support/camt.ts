@@ -2,7 +2,7 @@
 
 type Text = string | number | boolean | undefined;
 
-export interface Detail {
+interface Detail {
   amount?: string;
   currency?: string;
   credit?: boolean;

@@ -43,7 +43,7 @@ const ending = ({ actor, now }: AccountContext) => ({ endedById: actor.id, ended
 
 const changedMeanwhile = () => refuse('stale_version', { message: msg('bankAccount.changedMeanwhile') });
 
-export const isSameAccount = (one: BankAccount, other: BankAccount) =>
+const hasSameDetails = (one: BankAccount, other: BankAccount) =>
   one.iban === other.iban && one.bic === other.bic && one.holder === other.holder;
 
 export function enterAccount(
@@ -54,7 +54,7 @@ export function enterAccount(
   const refusal = checkEntersAccounts(actor);
   if (refusal) return refusal;
   const current = currentOf(context);
-  if (current && isSameAccount(current, { iban, bic, holder })) return unchanged(current);
+  if (current && hasSameDetails(current, { iban, bic, holder })) return unchanged(current);
   if (replacesId !== undefined && replacesId !== (current?.id ?? null)) return changedMeanwhile();
   if (iban === ownIban) return invalid('iban', msg('bankAccount.ownAccount'));
 

@@ -57,7 +57,7 @@ export function ownIdFinder(prefix: string) {
   };
 }
 
-export function totalOfTransfers(transfers: readonly KnownTransfer[]): Money {
+function totalOfTransfers(transfers: readonly KnownTransfer[]): Money {
   const minor = transfers.reduce((total, { amount }) => total + amount.minor, 0);
   return { minor, currency: transfers[0]?.amount.currency ?? 'EUR' };
 }

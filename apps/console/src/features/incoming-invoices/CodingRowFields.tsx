@@ -8,7 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { DECIMAL_SEPARATOR, formatForTyping } from '../../ui/format';
 import { t } from '../../ui/messages';
 
-export type TypedRow = NonNullable<InvoiceFormValues['coding']>[number];
+type TypedRow = NonNullable<InvoiceFormValues['coding']>[number];
 
 interface ChoiceProps {
   label: string;

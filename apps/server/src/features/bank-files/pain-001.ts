@@ -12,7 +12,7 @@ import {
 import { create } from 'xmlbuilder';
 import type { SepaAddress } from './sepa-text';
 
-export interface SepaTransfer {
+interface SepaTransfer {
   endToEndId: string;
   account: TransferAccount;
   amount: Money;
