@@ -23,7 +23,7 @@ export const SQLITE_ONLY = [
   'apps/server/src/platform/mail/mail.test.ts',
   ...features('api-docs/examples', 'api-docs/routes', 'documents/typesetting/typeset', 'webhooks/address-guard'),
   ...features('invoice-reading/bad-files', 'invoice-reading/read-documents', 'invoice-reading/readable-pdf'),
-  ...features('spreadsheets/choices', 'spreadsheets/open-file', 'spreadsheets/send-table'),
+  ...features('spreadsheets/choices', 'spreadsheets/open-file', 'documents/send-table'),
   ...wholeServer('access', 'mail-providers', 'oversized', 'package'),
   // These test rules and wording. They store purchases as the random company does, which runs on PostgreSQL.
   ...features('dossier/dossier', 'invoices/overruns', 'payments/finance', 'people/deputies', 'sourcing/offers'),

@@ -1,8 +1,6 @@
-import type { BankAccount, EnteredBy, SupplierAccount } from '@countersign/core';
+import { CURRENT_ACCOUNT_STATUSES, type BankAccount, type EnteredBy, type SupplierAccount } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
-
-export const CURRENT_STATUSES = ['waiting', 'confirmed'] as const;
 
 /** The account from which the company pays, or null. Pass the company's snapshot. */
 export function ownAccountOf({ iban, bic, accountHolder: holder }: Row<'company'>): BankAccount | null {
@@ -32,7 +30,7 @@ export async function currentAccounts(
     .selectFrom('supplierAccounts')
     .selectAll()
     .where('supplierId', 'in', [...new Set(supplierIds)])
-    .where('status', 'in', CURRENT_STATUSES)
+    .where('status', 'in', CURRENT_ACCOUNT_STATUSES)
     .orderBy('position')
     .execute();
   return new Map(rows.map((row) => [row.supplierId, toSupplierAccount(row)]));

@@ -1,5 +1,4 @@
-import { caseless, type Category, type CompanyData } from '@countersign/core';
-import { groupBy } from '../platform/collections';
+import { caseless, groupBy, type Category, type CompanyData } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { toPerson } from './people';

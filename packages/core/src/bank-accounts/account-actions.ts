@@ -1,6 +1,6 @@
 import { msg } from '@countersign/messages';
 import type { Instant } from '../calendar';
-import type { BankAccount, SupplierAccount } from '../model/bank-account';
+import { CURRENT_ACCOUNT_STATUSES, type BankAccount, type SupplierAccount } from '../model/bank-account';
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type Refusal } from '../refusal';
 import type { AccountRefusalInput, SeenAccount, SupplierAccountInput } from './schemas';
@@ -28,7 +28,7 @@ export interface AccountResult {
 }
 
 export const isCurrentAccount = ({ status }: Pick<SupplierAccount, 'status'>) =>
-  status === 'waiting' || status === 'confirmed';
+  CURRENT_ACCOUNT_STATUSES.some((each) => each === status);
 
 const currentOf = ({ latest }: AccountContext) => (latest && isCurrentAccount(latest) ? latest : undefined);
 

@@ -1,6 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { ACCOUNT_STATUSES, BankAccount } from '../model/bank-account';
+import { ACCOUNT_STATUSES, BankAccount, CURRENT_ACCOUNT_STATUSES } from '../model/bank-account';
 import { isValidIban, normalIban } from '../money/iban';
 import { MAX_BATCH } from '../schemas/batches';
 import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../schemas/common';
@@ -92,11 +92,11 @@ export const SupplierAccounts = z.object({
 });
 export type SupplierAccounts = z.infer<typeof SupplierAccounts>;
 
-const LISTED_STATUSES = ['waiting', 'confirmed'] as const;
-
 export const BankAccountQuery = PageQuery.extend({
   q: searchParameter.describe('A part of the supplier’s name or tax number, or of the IBAN.'),
-  status: parameter(z.enum(LISTED_STATUSES, fieldError('field.useOneOf', { values: LISTED_STATUSES }))),
+  status: parameter(
+    z.enum(CURRENT_ACCOUNT_STATUSES, fieldError('field.useOneOf', { values: CURRENT_ACCOUNT_STATUSES })),
+  ),
   mine: flagParameter.describe('Only those that the caller may confirm. A final approver gets no others.'),
   total: flagParameter,
 });

@@ -1,6 +1,6 @@
 import { msg, type Message } from '@countersign/messages';
 import type { SupplierAccount } from '../model/bank-account';
-import { holds, type Person, type Role } from '../people/person';
+import { checkHoldsAny, holds, type Person, type PersonWithRoles, type Role } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 
 // Only roles that a person holds themselves count here. A deputy could have been named by whoever entered the account.
@@ -10,14 +10,9 @@ export const BANK_ACCOUNT_ROLES: readonly Role[] = ['admin', 'finance'];
 
 export const CONFIRMING_ROLES: readonly Role[] = [...BANK_ACCOUNT_ROLES, 'final_approver'];
 
-type RoleHolder = Pick<Person, 'active' | 'roles'>;
+export const checkEntersAccounts = (person: PersonWithRoles) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
 
-const checkHoldsAny = ({ active, roles }: RoleHolder, wanted: readonly Role[]): CheckResult =>
-  active && wanted.some((role) => roles.includes(role)) ? undefined : refuse('not_allowed');
-
-export const checkEntersAccounts = (person: RoleHolder) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
-
-export const checkConfirmsAccounts = (person: RoleHolder) => checkHoldsAny(person, CONFIRMING_ROLES);
+export const checkConfirmsAccounts = (person: PersonWithRoles) => checkHoldsAny(person, CONFIRMING_ROLES);
 
 export type EnteredBy = Pick<SupplierAccount, 'enteredByIds' | 'enteredByAdministrator'>;
 

@@ -2,15 +2,14 @@ import { msg } from '@countersign/messages';
 import { daysBetween, type Day } from '../calendar';
 import { checkNotFuture, checkNotPast, requireComment } from '../model/input-checks';
 import type { TransferStatus } from '../model/vocabulary';
-import { holds, type Person, type Role } from '../people/person';
+import { checkHoldsAny, type PersonWithRoles, type Role } from '../people/person';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { BankFileStatus, BankFileSummary, ConfirmBankFileInput } from './schemas';
 
 /** A file shows account numbers. Auditors read it too. */
 export const BANK_FILE_READERS: readonly Role[] = ['finance', 'admin'];
 
-export const checkMayUseBank = (person: Person): CheckResult =>
-  holds(person, 'finance') ? undefined : refuse('not_allowed');
+export const checkMayUseBank = (person: PersonWithRoles) => checkHoldsAny(person, ['finance']);
 
 const MOST_DAYS_AHEAD = 365;
 

@@ -1,15 +1,16 @@
 import { msg } from '@countersign/messages';
 import type { Instant } from '../calendar';
 import { isSameInvoice, type RecordedInvoice } from '../finance/duplicate-invoices';
-import { itemOf, notVoided, type Invoice, type Payment, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import type { Invoice } from '../model/finance-records';
+import { itemOf, type Purchase } from '../model/purchase';
+import { totalMinor } from '../money/money';
 import { refuse, type CheckResult } from '../refusal';
 
 /** An invoice that was voided after the bank had paid it. The supplier still has the money. */
 export interface VoidedPaidInvoice extends RecordedInvoice {
   voidedAt: Instant;
 }
-
-const totalOf = (payments: readonly Payment[]) => payments.reduce((total, { amount }) => total + amount.minor, 0);
 
 /** It leaves out an invoice whose money the supplier has refunded since it was voided. A refund counts only once. */
 export function paidAndVoided({ number, invoices, payments, transferItems }: Purchase): VoidedPaidInvoice[] {
@@ -23,7 +24,7 @@ export function paidAndVoided({ number, invoices, payments, transferItems }: Pur
     .sort((one, other) => other.voidedAt - one.voidedAt)
     .filter(({ voidedAt, paid }) => {
       const since = refunds.filter(({ recordedAt }) => recordedAt >= voidedAt);
-      const cameBack = -totalOf(since) - used >= paid.minor;
+      const cameBack = -totalMinor(since) - used >= paid.minor;
       if (cameBack) used += paid.minor;
       return !cameBack;
     });
@@ -37,7 +38,7 @@ export function paidButNotRecorded({ payments, transferItems }: Purchase): numbe
   const again = notVoided(payments).filter(
     ({ id, amount, recordedAt }) => !byBank.has(id) && amount.minor > 0 && recordedAt >= since,
   );
-  return Math.max(0, totalOf(voided) - totalOf(again));
+  return Math.max(0, totalMinor(voided) - totalMinor(again));
 }
 
 function entersAgain(invoice: RecordedInvoice, paid: VoidedPaidInvoice): boolean {

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { Money } from '../money/money';
 import type { Named } from '../schemas/common';
 import { isQrIban, structuredReference, type StructuredReference } from './references';
@@ -69,13 +70,11 @@ export function planTransfers<Item extends InvoiceToTransfer>(
   payer: Payer,
   invoices: readonly Item[],
 ): PlannedTransfer<Item>[] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of invoices) {
+  const groups = groupBy(invoices, (item) => {
     const { supplier, amount, invoice } = item;
     const reference = referenceOf(item);
-    const key = [supplier.id, amount.currency, reference && (invoice.shared ? reference.value : invoice.id)].join();
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
+    return [supplier.id, amount.currency, reference && (invoice.shared ? reference.value : invoice.id)].join();
+  });
   return [...groups.values()]
     .map((items) => {
       const [first] = items;

@@ -4,22 +4,21 @@ import { InvoiceIds } from '../finance/input-schemas';
 import { CommentInput } from '../model/action-inputs';
 import { NumberedRequest } from '../model/timeline';
 import { TRANSFER_STATUSES } from '../model/vocabulary';
-import { BatchItem, BatchRefusal } from '../schemas/batches';
+import { BatchItem, BatchRefusal, MAX_REQUESTS_TO_PAY } from '../schemas/batches';
 import { AmountSchema, Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
-const MOST_REQUESTS = 500;
 const MOST_INVOICES = 2000;
 
 const BankFilePayment = BatchItem.extend({ invoiceIds: InvoiceIds });
 export type BankFilePayment = z.infer<typeof BankFilePayment>;
 
-const TOO_LARGE = fieldError('bankFile.tooLarge', { invoices: MOST_INVOICES, requests: MOST_REQUESTS });
+const TOO_LARGE = fieldError('bankFile.tooLarge', { invoices: MOST_INVOICES, requests: MAX_REQUESTS_TO_PAY });
 
 export const BankFileInput = z.object({
   executeOn: field.day().describe('The day on which the bank is to pay. It decides which discounts are taken.'),
   payments: field
-    .list(BankFilePayment, MOST_REQUESTS, { missing: fieldError('bankFile.tickInvoices'), tooMany: TOO_LARGE })
+    .list(BankFilePayment, MAX_REQUESTS_TO_PAY, { missing: fieldError('bankFile.tickInvoices'), tooMany: TOO_LARGE })
     .refine((payments) => payments.length > 0, fieldError('bankFile.tickInvoices'))
     .refine((payments) => payments.flatMap(({ invoiceIds }) => invoiceIds).length <= MOST_INVOICES, TOO_LARGE)
     .refine(

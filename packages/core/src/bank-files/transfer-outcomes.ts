@@ -4,7 +4,9 @@ import { bookPayment } from '../finance/book-payment';
 import { paymentVoided } from '../finance/payment-actions';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, type Change } from '../model/action-result';
-import { notVoided, type Purchase, type TransferItem } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import type { TransferItem } from '../model/finance-records';
+import type { Purchase } from '../model/purchase';
 import type { TransferStatus } from '../model/vocabulary';
 import { aboutItems, bankChange, totalSent } from './send-to-bank';
 

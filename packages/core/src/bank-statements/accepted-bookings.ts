@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { Booking } from './bookings';
 
 const MARKS = ['iban', 'endToEndId', 'bankReference', 'name', 'text'] as const;
@@ -31,8 +32,7 @@ function likeness(one: BookingMarks, other: BookingMarks): number {
 
 /** The bookings that were accepted earlier. Two debits may be alike in all, so each accepted one stands for one booking. */
 export function acceptedAmong(bookings: readonly Booking[], accepted: readonly BookingMarks[]): Set<Booking> {
-  const byKey = new Map<string, BookingMarks[]>();
-  for (const marks of accepted) if (!byKey.get(keyOf(marks))?.push(marks)) byKey.set(keyOf(marks), [marks]);
+  const byKey = groupBy(accepted, keyOf);
   const pairs = bookings.flatMap((booking) => {
     const own = marksOf(booking);
     return (byKey.get(keyOf(own)) ?? []).map((marks) => ({ booking, marks, score: likeness(own, marks) }));

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar';
+import { sumOf } from '../collections';
 import { normalIban } from '../money/iban';
 import type { Money } from '../money/money';
 import { shortened } from '../shortened';
@@ -39,15 +40,11 @@ const LONGEST_TEXT = 600;
 const COLLECTING_FAMILIES = ['RDDT', 'CCRD', 'MCRD'];
 const RETURNING_FAMILIES = ['RRTN', 'RPCR', 'ARET', 'UPDD', 'PRDD'];
 
-export const isSameAmount = (one: Money, other: Money) => one.minor === other.minor && one.currency === other.currency;
-
-const total = (minors: readonly number[]) => minors.reduce((sum, minor) => sum + minor, 0);
-
 /** The charges that the amount may include, in minor units. */
 function chargesOf({ charges, otherCharges }: StatedMovement, currency: string): number {
   const included = charges.filter((charge) => isTrue(charge.included ?? 'true'));
   const amounts = (charges.length > 0 ? included : otherCharges).map((charge) => moneyOf(charge, currency));
-  return total(amounts.map((amount) => (amount?.currency === currency ? amount.minor : 0)));
+  return sumOf(amounts.map((amount) => (amount?.currency === currency ? amount.minor : 0)));
 }
 
 function orderedAmounts(amount: Money, direction: Direction, movements: readonly StatedMovement[]): Money[] {
@@ -73,11 +70,11 @@ function split({ stated, amount, direction }: AccountEntry) {
   });
   if (parts.length < 2 || parts.length < stated.details.length) return undefined;
 
-  const detailCharges = total(stated.details.map((detail) => chargesOf(detail, currency)));
+  const detailCharges = sumOf(stated.details.map((detail) => chargesOf(detail, currency)));
   const gaps = [0, chargesOf(stated, currency), detailCharges].map((gap) => (direction === 'out' ? gap : -gap));
   const addUp = (some: typeof parts) =>
     gaps.includes(
-      amount.minor - total(some.map((part) => part.amount.minor * (part.direction === direction ? 1 : -1))),
+      amount.minor - sumOf(some.map((part) => part.amount.minor * (part.direction === direction ? 1 : -1))),
     );
   return [parts, parts.map((part) => ({ ...part, direction }))].find(addUp);
 }
@@ -104,7 +101,7 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
   const batch = {
     position,
     ids: idsOf([...batches, ...lone].flatMap(({ messageId, batchId }) => [messageId, batchId])),
-    count: total(batches.map(({ count }) => Number(count))) || null,
+    count: sumOf(batches.map(({ count }) => Number(count))) || null,
     ordered: orderedAmounts(entry.amount, entry.direction, [stated, ...lone]),
   };
 

@@ -1,9 +1,9 @@
 import { msg, type Message } from '@countersign/messages';
 import { daysBetween, type Day } from '../calendar';
 import type { TransferStatus } from '../model/vocabulary';
-import type { Money } from '../money/money';
+import { isSameAmount, totalMinor, type Money } from '../money/money';
 import type { Named } from '../schemas/common';
-import { isSameAmount, type Booking } from './bookings';
+import type { Booking } from './bookings';
 import { isSameAccount } from './statements';
 
 /** A transfer of one of the company's bank files. */
@@ -58,7 +58,7 @@ export function ownIdFinder(prefix: string) {
 }
 
 function totalOfTransfers(transfers: readonly KnownTransfer[]): Money {
-  const minor = transfers.reduce((total, { amount }) => total + amount.minor, 0);
+  const minor = totalMinor(transfers);
   return { minor, currency: transfers[0]?.amount.currency ?? 'EUR' };
 }
 

@@ -1,6 +1,7 @@
 import { msg } from '@countersign/messages';
 import { canBecome } from '../bank-files/transfer-outcomes';
 import type { Day } from '../calendar';
+import { groupBy } from '../collections';
 import type { Money } from '../money/money';
 import { isPayment, isReturn, type Booking } from './bookings';
 import {
@@ -75,9 +76,8 @@ function sumAlerts(alerts: readonly NewAlert[]): NewAlert[] {
 export function provePayments(bookings: readonly Booking[], known: readonly KnownTransfer[], prefix: string): Proof {
   const idsOf = ownIdFinder(prefix);
   const byId = new Map(known.map((transfer) => [transfer.endToEndId, transfer]));
-  const files = new Map<string, KnownTransfer[]>();
-  for (const transfer of known.filter(({ byHand }) => !byHand))
-    if (!files.get(transfer.messageId)?.push(transfer)) files.set(transfer.messageId, [transfer]);
+  const bySepa = known.filter(({ byHand }) => !byHand);
+  const files = groupBy(bySepa, ({ messageId }) => messageId);
 
   const debits = new Map<string, ProvenTransfer & { all: Debit[] }>();
   const returns = new Map<string, ProvenTransfer>();

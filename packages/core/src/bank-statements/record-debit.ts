@@ -7,7 +7,7 @@ import { discountsEarned } from '../finance/discounts';
 import { outstandingOn, unpaidInvoices } from '../finance/open-invoices';
 import type { ActionContext } from '../model/action-context';
 import type { Change } from '../model/action-result';
-import type { Money } from '../money/money';
+import { totalMinor, type Money } from '../money/money';
 import { refuse, type Refusal } from '../refusal';
 
 export interface DebitOnRequest {
@@ -28,7 +28,7 @@ export function recordDebit(
 
   const short = outstandingOn(unpaid) - amount.minor;
   const discounts = short === 0 ? [] : discountsEarned(purchase, unpaid, paidOn);
-  if (unpaid.length < invoiceIds.length || short !== discounts.reduce((total, each) => total + each.amount.minor, 0))
+  if (unpaid.length < invoiceIds.length || short !== totalMinor(discounts))
     return refuse('stale_version', { message: msg('statement.changedSince') });
   return bankChange(context, bookPayment(context, { paidOn, amount, reference, invoiceIds, discounts }));
 }

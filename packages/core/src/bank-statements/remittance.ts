@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
 import { unpaidInvoices } from '../finance/open-invoices';
-import { itemOf, type Invoice, type Payment, type Purchase } from '../model/purchase';
+import type { Invoice, Payment } from '../model/finance-records';
+import { itemOf, type Purchase } from '../model/purchase';
 import { negate, type Money } from '../money/money';
 
 export interface RemittanceLine {

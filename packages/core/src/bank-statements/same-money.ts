@@ -1,3 +1,5 @@
+import { groupBy } from '../collections';
+import { totalMinor } from '../money/money';
 import type { StatedDetail } from './stated-statement';
 import type { Entry, Statement } from './statements';
 
@@ -42,18 +44,13 @@ function joinedDetails(earlier: AccountEntry, later: AccountEntry): StatedDetail
 
 /** A statement may book one sum for what a notification lists as entries of their own. */
 function withoutListedSums(entries: readonly AccountEntry[]): AccountEntry[] {
-  const sums = new Map<Statement, Map<string, AccountEntry[]>>();
-  for (const entry of entries.filter(({ statement }) => statement.source === 'camt054')) {
-    const days = sums.get(entry.statement) ?? new Map<string, AccountEntry[]>();
-    if (!days.get(keyOf(entry, 0))?.push(entry)) days.set(keyOf(entry, 0), [entry]);
-    sums.set(entry.statement, days);
-  }
+  const notified = entries.filter(({ statement }) => statement.source === 'camt054');
   const listed = new Map(
-    [...sums.values()]
-      .flatMap((days) => [...days.values()])
+    [...groupBy(notified, ({ statement }) => statement).values()]
+      .flatMap((ofOne) => [...groupBy(ofOne, (entry) => keyOf(entry, 0)).values()])
       .flatMap((parts) => {
         const [first, second] = parts;
-        const minor = parts.reduce((total, { amount }) => total + amount.minor, 0);
+        const minor = totalMinor(parts);
         return first && second ? [[keyOf(first, minor), parts] as const] : [];
       }),
   );

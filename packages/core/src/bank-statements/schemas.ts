@@ -2,8 +2,8 @@ import { fieldError, msg } from '@countersign/messages';
 import * as z from 'zod';
 import { requireComment } from '../model/input-checks';
 import { NumberedRequest } from '../model/timeline';
-import type { Person } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
+import { checkHoldsAny, type PersonWithRoles } from '../people/person';
+import type { CheckResult } from '../refusal';
 import { AmountSchema, flagParameter, Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
@@ -100,8 +100,7 @@ export const BankAlert = AmountSchema.extend({
 });
 export type BankAlert = z.infer<typeof BankAlert>;
 
-export const checkMayResolveAlert = ({ roles }: Pick<Person, 'roles'>): CheckResult =>
-  roles.includes('finance') || roles.includes('admin') ? undefined : refuse('not_allowed');
+export const checkMayResolveAlert = (person: PersonWithRoles) => checkHoldsAny(person, ['finance', 'admin']);
 
 export const checkAlertComment = (comment: string | null | undefined): CheckResult =>
   requireComment(comment, msg('statement.sayWhatWasDone'));

@@ -1,4 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
+import { sumBy } from '../collections';
 import { shortened } from '../shortened';
 import { isSameAccount, type Statement } from './statements';
 
@@ -24,7 +25,7 @@ export function statementWarnings(
   const idsOf = (some: StatementSummary[]) => distinct(some.map(({ id }) => id));
   const others = statements.filter(({ account }) => !ownIbans.some((iban) => isSameAccount(account, iban)));
   const paged = statements.filter(({ page, isLastPage }) => page > 1 || !isLastPage);
-  const count = statements.reduce((total, { unreadable }) => total + unreadable, 0);
+  const count = sumBy(statements, ({ unreadable }) => unreadable);
   return [
     ...distinct(others.map(({ account }) => account)).map((account): StatementWarning => ({
       code: 'other_account',

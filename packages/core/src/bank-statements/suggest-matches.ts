@@ -1,6 +1,7 @@
 import { daysBetween } from '../calendar';
-import type { Money } from '../money/money';
-import { isPayment, isReturn, isSameAmount, type Booking } from './bookings';
+import { groupBy, sumBy } from '../collections';
+import { isSameAmount, totalMinor, type Money } from '../money/money';
+import { isPayment, isReturn, type Booking } from './bookings';
 import { candidatesOf, DAYS_APART, type Candidate, type RecordsToMatch } from './candidates';
 import { bookingKeys, recordKeys } from './match-keys';
 import type { BankSuggestion, MatchReason } from './schemas';
@@ -79,7 +80,7 @@ function matchOf(
   if (!currency || candidates.some(({ amount }) => amount.currency !== currency)) return undefined;
   for (const amountOf of [({ amount }: Candidate) => amount, lessDiscount]) {
     const parts = candidates.map((candidate) => ({ candidate, amount: amountOf(candidate, booking) }));
-    const minor = parts.reduce((total, { amount }) => total + amount.minor, 0);
+    const minor = totalMinor(parts);
     if (booking.ordered.some((amount) => isSameAmount(amount, { minor, currency })))
       return { booking, parts, reasons: [...new Set(reasons)] };
   }
@@ -89,9 +90,8 @@ function matchOf(
 /** One record, or several invoices of one supplier: those that the booking names, or all that are open. */
 function matchesFor(booking: Booking, allHits: Hits): Match[] {
   const hits = [...allHits].filter(([candidate, reasons]) => mayBe(booking, candidate, reasons));
-  const bySupplier = new Map<string, typeof hits>();
-  for (const hit of hits.filter(([{ record }]) => 'invoice' in record))
-    if (!bySupplier.get(hit[0].supplier.id)?.push(hit)) bySupplier.set(hit[0].supplier.id, [hit]);
+  const ofInvoices = hits.filter(([{ record }]) => 'invoice' in record);
+  const bySupplier = groupBy(ofInvoices, ([{ supplier }]) => supplier.id);
   const groups = [...bySupplier.values()]
     .flatMap((all) => [all.filter(([, reasons]) => reasons.has('number')), all])
     .filter((group) => group.length > 1);
@@ -128,7 +128,7 @@ function fileFinder(candidates: readonly Candidate[]): (booking: Booking) => Mat
 function rankOf({ booking, parts, reasons }: Match): number[] {
   const candidates = parts.map(({ candidate }) => candidate);
   const days = Math.min(...candidates.map(({ day }) => daysBetween(day, booking.bookedOn)));
-  const weight = reasons.reduce((total, reason) => total + WEIGHTS[reason], 0);
+  const weight = sumBy(reasons, (reason) => WEIGHTS[reason]);
   const isNews = Number(candidates.some(({ recorded }) => !recorded));
   if (booking.direction === 'in') return [-weight, days === 0 ? DAYS_APART : days, isNews];
   const isInvoice = candidates.some(({ record }) => 'invoice' in record);

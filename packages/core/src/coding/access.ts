@@ -1,13 +1,10 @@
 import type { CodingLists } from '../model/coding';
-import { holds, type Person, type Role } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
+import { checkHoldsAny, type PersonWithRoles, type Role } from '../people/person';
 
 /** Those who keep the lists of ledger accounts, tax codes and creditor numbers. */
 export const CODING_ROLES: readonly Role[] = ['finance', 'admin'];
 
-export function checkMayKeepCodingLists(person: Person): CheckResult {
-  return CODING_ROLES.some((role) => holds(person, role)) ? undefined : refuse('not_allowed');
-}
+export const checkMayKeepCodingLists = (person: PersonWithRoles) => checkHoldsAny(person, CODING_ROLES);
 
 function hasActive(list: ReadonlyMap<string, { active: boolean }>): boolean {
   for (const { active } of list.values()) if (active) return true;

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { approvedPurchase, BEA, FAY } from '../../../../test/support/approved-purchase';
+import { total } from '../collections';
 import { money } from '../money/money';
 import { ownFigures } from '../reports/figures';
 import { codingRowsOf, codingsOf } from './invoice-coding';
-import { spread, total } from './row-arithmetic';
+import { spread } from './row-arithmetic';
 
 const listOf = (records) => new Map(records.map((each) => [each.id, { code: each.id, active: true, ...each }]));
 const TAX_CODES = [

@@ -1,9 +1,10 @@
 import { msg } from '@countersign/messages';
+import { sumOf } from '../collections';
 import type { CodingLists, CodingRow } from '../model/coding';
 import { checkAmount } from '../model/input-checks';
 import { money } from '../money/money';
 import { invalid, type CheckResult, type Refusal } from '../refusal';
-import { taxByCodes, total, withTax, type InvoiceAmounts } from './row-arithmetic';
+import { taxByCodes, withTax, type InvoiceAmounts } from './row-arithmetic';
 import type { CodingRowInput } from './schemas';
 
 type Chosen = readonly Pick<CodingRow, 'ledgerAccountId' | 'taxCodeId'>[];
@@ -45,10 +46,10 @@ export function enteredRows(
     taxCodeId: row.taxCodeId ?? null,
     amount: money(row.amount, amount.currency),
   }));
-  const sum = inCurrency(total(rows.map((row) => row.amount.minor)));
+  const sum = inCurrency(sumOf(rows.map((row) => row.amount.minor)));
   if (sum.minor !== amount.minor) return invalid('coding', msg('coding.otherSum', { sum, amount }));
 
-  const byCodes = inCurrency(total(taxByCodes(rows, lists)));
+  const byCodes = inCurrency(sumOf(taxByCodes(rows, lists)));
   return (
     withTax(rows, recoverableTax, lists) ??
     invalid('coding', msg('coding.otherTax', { byCodes, tax: recoverableTax ?? inCurrency(0) }))

@@ -1,5 +1,5 @@
 import type { Coding, CodingLists, CodingRow, LedgerAccount } from '../model/coding';
-import type { Invoice } from '../model/purchase';
+import type { Invoice } from '../model/finance-records';
 import type { TimelineEntry } from '../model/timeline';
 import { toDecimal } from '../money/money';
 import type { CodingRowView } from './schemas';

@@ -1,7 +1,8 @@
+import { sumOf } from '../collections';
 import type { CodingLists, CodingRow, TaxCode } from '../model/coding';
 import type { Decimal } from '../money/money';
 import { activeTaxCodes } from './access';
-import { isRoundedFrom, rowsFollowing, spread, total, withTax, type InvoiceAmounts } from './row-arithmetic';
+import { isRoundedFrom, rowsFollowing, spread, withTax, type InvoiceAmounts } from './row-arithmetic';
 
 /** What an e-invoice states for one tax rate, in minor units. */
 export interface StatedRate {
@@ -68,7 +69,7 @@ function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: Codin
 
   for (const rates of statedRates) {
     const parts = rates.map((rate) => ({ taxCodeId: codeThat((code) => isCodeFor(code, rate)), weight: rate.amount }));
-    const stated = total(rates.map(({ amount }) => amount));
+    const stated = sumOf(rates.map(({ amount }) => amount));
     if (stated === 0) continue;
     yield parts;
     // What the seller collects beyond the taxed total, such as a deposit, has no code.
@@ -93,11 +94,11 @@ function joinedByCode(parts: readonly Part[]): Part[] {
 function rowsToFollow({ amount, recoverableTax }: InvoiceAmounts, clues: CodingClues, lists: CodingLists) {
   const { credited, ofOrder, categoryAccountId, ofSupplier } = clues;
   const rows = credited ?? ofOrder ?? (categoryAccountId ? undefined : ofSupplier) ?? [];
-  const share = amount.minor / total(rows.map((row) => row.amount.minor));
+  const share = amount.minor / sumOf(rows.map((row) => row.amount.minor));
   const canBeUsedAgain = ({ ledgerAccountId, taxCodeId }: CodingRow) =>
     isActive(lists.ledgerAccounts, ledgerAccountId) && (!taxCodeId || isActive(lists.taxCodes, taxCodeId));
   const isRepeat = share === 1 && rows.length > 1 && rows.every((row) => canBeUsedAgain(row));
-  const taxFits = isRoundedFrom(recoverableTax?.minor ?? 0, total(rows.map(({ tax }) => tax.minor)) * share, 1);
+  const taxFits = isRoundedFrom(recoverableTax?.minor ?? 0, sumOf(rows.map(({ tax }) => tax.minor)) * share, 1);
   return !clues.chosenAccountId && (credited !== undefined || isRepeat) && taxFits ? rows : undefined;
 }
 

@@ -1,16 +1,15 @@
 import Big from 'big.js';
+import { sumOf } from '../collections';
 import type { CodingLists, CodingRow } from '../model/coding';
-import type { Invoice } from '../model/purchase';
+import type { Invoice } from '../model/finance-records';
 import type { Money } from '../money/money';
 
 export type InvoiceAmounts = Pick<Invoice, 'amount' | 'recoverableTax'>;
 export type UntaxedRow = Omit<CodingRow, 'tax'>;
 
-export const total = (numbers: readonly number[]) => numbers.reduce((sum, each) => sum + each, 0);
-
 /** Splits whole minor units in proportion to the weights. Rounding the running sum makes the parts add up exactly. */
 export function spread(whole: number, weights: readonly number[]): number[] {
-  const all = total(weights);
+  const all = sumOf(weights);
   let [weighed, given] = [0, 0];
   return weights.map((weight) => {
     weighed += weight;
@@ -45,10 +44,10 @@ export function withTax(
 ): CodingRow[] | undefined {
   const tax = recoverableTax?.minor ?? 0;
   const byCodes = taxByCodes(rows, lists);
-  const left = tax - total(byCodes);
+  const left = tax - sumOf(byCodes);
   const uncoded = rows.map(({ taxCodeId, amount }) => (taxCodeId ? 0 : amount.minor));
-  const isRounding = byCodes.some(Boolean) && isRoundedFrom(tax, total(byCodes), rows.length);
-  const uncodedShare = left / total(uncoded);
+  const isRounding = byCodes.some(Boolean) && isRoundedFrom(tax, sumOf(byCodes), rows.length);
+  const uncodedShare = left / sumOf(uncoded);
   if (left !== 0 && !isRounding && !(uncodedShare > 0 && uncodedShare <= 1)) return undefined;
 
   const rest = spread(left, isRounding ? byCodes.map(Math.abs) : uncoded);
@@ -60,7 +59,7 @@ export function rowsFollowing(rows: readonly CodingRow[], { amount, recoverableT
   const amountWeights = rows.map((row) => row.amount.minor);
   const taxWeights = rows.map((row) => row.tax.minor);
   const amounts = spread(amount.minor, amountWeights);
-  const taxes = spread(recoverableTax?.minor ?? 0, total(taxWeights) === 0 ? amountWeights : taxWeights);
+  const taxes = spread(recoverableTax?.minor ?? 0, sumOf(taxWeights) === 0 ? amountWeights : taxWeights);
   const part = (minor = 0) => ({ ...amount, minor });
   return rows
     .map((row, at) => ({ ...row, amount: part(amounts[at]), tax: part(taxes[at]) }))

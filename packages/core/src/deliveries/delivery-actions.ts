@@ -3,10 +3,12 @@ import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, newEntry } from '../model/entries';
+import type { Delivery } from '../model/delivery-records';
+import { notVoided } from '../model/entry';
 import { hasRoomFor, hasRoomToCorrect } from '../model/entry-limits';
+import { checkVoidReason, entryDays, newEntry } from '../model/entry-rules';
 import { checkEntryDate, checkLineIds, requireComment, type EntryDays } from '../model/input-checks';
-import { itemOf, notVoided, replacing, type Delivery, type Purchase } from '../model/purchase';
+import { itemOf, replacing, type Purchase } from '../model/purchase';
 import { goodsMayCome, goodsReceived } from '../orders/goods-received';
 import {
   afterReceiving,

@@ -1,4 +1,4 @@
-import type { GoodsReturn, ReceivedLine, ReturnedLine } from '../model/purchase';
+import type { GoodsReturn, ReceivedLine, ReturnedLine } from '../model/delivery-records';
 import type { Decimal } from '../money/money';
 import { outstandingQty, surplusQty } from '../orders/line-progress';
 

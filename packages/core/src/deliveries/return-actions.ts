@@ -5,9 +5,11 @@ import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, newEntry } from '../model/entries';
+import type { GoodsReturn } from '../model/delivery-records';
+import { notVoided } from '../model/entry';
+import { checkVoidReason, newEntry } from '../model/entry-rules';
 import { checkLineIds, checkNotFuture, requireComment } from '../model/input-checks';
-import { itemOf, notVoided, replacing, type GoodsReturn, type Purchase } from '../model/purchase';
+import { itemOf, replacing, type Purchase } from '../model/purchase';
 import { goodsMayCome } from '../orders/goods-received';
 import {
   afterReceiving,

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { Day } from '../calendar';
-import { notVoided, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import type { Purchase } from '../model/purchase';
 import { totalOf } from '../model/purchase-total';
 import { toAmount } from '../money/money';
 import { daysLate, deliveredOn, deliveryDueOn } from '../orders/late-delivery';

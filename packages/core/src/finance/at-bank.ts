@@ -1,5 +1,6 @@
 import { msg } from '@countersign/messages';
-import type { Invoice, Purchase } from '../model/purchase';
+import type { Invoice } from '../model/finance-records';
+import type { Purchase } from '../model/purchase';
 import { refuse, type CheckResult } from '../refusal';
 import { amountAtBank } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';

@@ -1,7 +1,7 @@
 import type { ActionContext } from '../model/action-context';
 import { actionResult, type ActionResult } from '../model/action-result';
-import { newEntry } from '../model/entries';
-import type { Payment } from '../model/purchase';
+import { newEntry } from '../model/entry-rules';
+import type { Payment } from '../model/finance-records';
 import type { HoldCause } from '../model/vocabulary';
 import { toAmount } from '../money/money';
 import { withSettlement } from './close-finance';

@@ -4,10 +4,11 @@ import type { Guard, RuleData } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import type { Dispute } from '../model/dispute';
+import type { Invoice } from '../model/finance-records';
 import { requireComment } from '../model/input-checks';
-import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, replacing, selectedOffer, type Purchase } from '../model/purchase';
 import { toAmount } from '../money/money';
-import { holds, type Person } from '../people/person';
+import { checkHoldsAny, type PersonWithRoles } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
 import { withLapsedDecisions } from './acceptances';
@@ -52,9 +53,7 @@ export function checkCanBeHeld(dispute: Dispute | null, today: Day): CheckResult
   return refuse('already_held', { message: msg('paying.alreadyHeld', { reason: briefReason(dispute) }) });
 }
 
-export function checkMayHoldSupplier(person: Person): CheckResult {
-  return holds(person, 'finance') ? undefined : refuse('not_allowed');
-}
+export const checkMayHoldSupplier = (person: PersonWithRoles) => checkHoldsAny(person, ['finance']);
 
 const knownUnpaid = new WeakMap<Purchase, Set<string>>();
 

@@ -1,7 +1,7 @@
 import { msg } from '@countersign/messages';
 import { DAY, daysBetween } from '../calendar';
-import type { Invoice } from '../model/purchase';
-import { sum, type Money } from '../money/money';
+import type { Invoice } from '../model/finance-records';
+import { isSameAmount, sum, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { fold } from '../text-matching';
 
@@ -29,8 +29,6 @@ function matchWithout(ignored: RegExp, one: string, other: string): boolean {
 
 export const isSameNumber = (one: string, other: string) => matchWithout(/[^\p{L}\p{N}]/gu, one, other);
 const hasSameDigits = (one: string, other: string) => /\d/.test(fold(one)) && matchWithout(/\D/g, one, other);
-const isSameAmount = (one: Money, other: Money) => one.minor === other.minor && one.currency === other.currency;
-
 /** A number's digits other than 0. Any two numbers that match have it in common, so it finds the ones to compare. */
 export function invoiceDigitsKey(number: string): string {
   return fold(number).replace(/[^1-9]/g, '');

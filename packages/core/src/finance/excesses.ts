@@ -1,6 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import { appliedChange, notVoided, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import { appliedChange, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';

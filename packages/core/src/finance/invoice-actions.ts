@@ -5,13 +5,15 @@ import { sealedCodings } from '../coding/invoice-coding';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type ActionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, isNotVoided, newEntry } from '../model/entries';
+import { notVoided } from '../model/entry';
 import { hasRoomFor } from '../model/entry-limits';
+import { checkVoidReason, entryDays, isNotVoided, newEntry } from '../model/entry-rules';
+import type { Invoice } from '../model/finance-records';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
-import { itemOf, notVoided, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, replacing, selectedOffer, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import type { TimelineEntry } from '../model/timeline';
-import { money, toAmount, toDecimal, type Money } from '../money/money';
+import { money, toAmount, toDecimal, totalMinor, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
@@ -161,16 +163,15 @@ function enteredAgainBy(invoice: Invoice, invoices: readonly Invoice[]): Invoice
  * them again, also what has passed to the order's other invoices meanwhile.
  */
 function paidOnVoided(purchase: Purchase, invoice: Invoice): number {
-  const totalOf = (entries: { amount: Money }[]) => entries.reduce((total, { amount }) => total + amount.minor, 0);
   const payments = notVoided(purchase.payments);
   const paidOn = (some: Invoice[]) =>
-    totalOf(payments.filter(({ invoiceIds }) => some.some(({ id }) => invoiceIds.includes(id))));
+    totalMinor(payments.filter(({ invoiceIds }) => some.some(({ id }) => invoiceIds.includes(id))));
 
   const voided = purchase.invoices.filter(({ voidedAt }) => voidedAt !== null);
   const refundDue = Math.min(paidOn(voided), -invoiceBalance(purchase).outstanding.minor);
   const replaced = enteredAgainBy(invoice, purchase.invoices);
-  const refunded = -totalOf(payments.filter(({ amount }) => amount.minor < 0));
-  return Math.max(0, refundDue, Math.min(paidOn(replaced), totalOf(replaced)) - refunded);
+  const refunded = -totalMinor(payments.filter(({ amount }) => amount.minor < 0));
+  return Math.max(0, refundDue, Math.min(paidOn(replaced), totalMinor(replaced)) - refunded);
 }
 
 /** The payment for what is already paid of an invoice. One that replaces a voided invoice takes over what that was paid. */

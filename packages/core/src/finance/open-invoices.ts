@@ -1,9 +1,9 @@
-import { notVoided, type Invoice, type Purchase, type TransferItem } from '../model/purchase';
-import type { Money } from '../money/money';
+import { notVoided } from '../model/entry';
+import type { Invoice, TransferItem } from '../model/finance-records';
+import type { Purchase } from '../model/purchase';
+import { totalMinor, type Money } from '../money/money';
 import { isSameNumber } from './duplicate-invoices';
 
-const totalOf = (entries: readonly { amount: Money }[]) =>
-  entries.reduce((total, { amount }) => total + amount.minor, 0);
 const idsOf = (invoices: readonly Invoice[]) => invoices.map(({ id }) => id);
 const byDueDate = (one: Invoice, other: Invoice) => one.dueDate.localeCompare(other.dueDate);
 
@@ -71,7 +71,7 @@ export function discountsTaken(invoices: readonly Invoice[]): number {
 }
 
 /** What the invoices in force come to before any part credit, in minor units. */
-export const totalBilled = (invoices: readonly Invoice[]) => totalOf(billsInForce(invoices));
+export const totalBilled = (invoices: readonly Invoice[]) => totalMinor(billsInForce(invoices));
 
 export const itemsAtBank = ({ transferItems }: Pick<Purchase, 'transferItems'>) =>
   transferItems.filter(({ status }) => status === 'sent');
@@ -114,12 +114,12 @@ export function unpaidInvoices(purchase: Pick<Purchase, 'invoices' | 'payments' 
   const open = new Map(dueFirst.map(({ id, amount }) => [id, amount.minor]));
   // Refunds lower this, so the invoice that was covered last is open again.
   let toCover =
-    totalOf(dueFirst) - totalOf(notVoided(invoices)) + totalOf(notVoided(payments)) + amountAtBank(purchase);
+    totalMinor(dueFirst) - totalMinor(notVoided(invoices)) + totalMinor(notVoided(payments)) + amountAtBank(purchase);
   const schedule = (minor: number, ids: readonly string[]) => (toCover -= deduct(open, Math.min(minor, toCover), ids));
 
   const credits = creditsByInvoice(invoices);
   const paid = notVoided(payments).filter(({ amount }) => amount.minor > 0);
-  const unnamed = (credits.get(null) ?? 0) + totalOf(paid.filter(({ invoiceIds }) => invoiceIds.length === 0));
+  const unnamed = (credits.get(null) ?? 0) + totalMinor(paid.filter(({ invoiceIds }) => invoiceIds.length === 0));
   for (const [id, minor] of credits) if (id) schedule(minor, [id]);
   for (const { amount, invoiceIds } of paid)
     schedule(

@@ -1,4 +1,5 @@
-import { notVoided, selectedOffer, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import { selectedOffer, type Purchase } from '../model/purchase';
 import type { FinanceStatus } from '../model/vocabulary';
 import { subtract, sum, type Money } from '../money/money';
 import { discountsTaken } from './open-invoices';

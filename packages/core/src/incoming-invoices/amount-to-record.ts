@@ -1,9 +1,10 @@
 import Big from 'big.js';
 import { isSameNumber } from '../finance/duplicate-invoices';
 import { billsInForce } from '../finance/open-invoices';
-import type { Invoice, Purchase } from '../model/purchase';
+import type { Invoice } from '../model/finance-records';
+import type { Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
-import { money, type Money } from '../money/money';
+import { money, totalMinor, type Money } from '../money/money';
 import { otherSumsOf } from './other-sums';
 import type { ReadInvoice } from './read-invoice';
 
@@ -21,8 +22,6 @@ export interface AmountToRecord {
   prepaid: Money;
 }
 
-const totalOf = (invoices: readonly Invoice[]) => invoices.reduce((total, { amount }) => total + amount.minor, 0);
-
 /** The purchase's invoices that this one corrects, credits or deducts. */
 export function invoicesNamedBy({ earlierInvoices }: ReadInvoice, purchase: Purchase | undefined): Invoice[] {
   return billsInForce(purchase?.invoices ?? []).filter(({ number }) =>
@@ -37,9 +36,9 @@ function recordedAdvances(read: ReadInvoice, purchase: Purchase | undefined, who
 
   const all = billsInForce(purchase.invoices).filter(({ number }) => !isSameNumber(number, read.invoiceNumber ?? ''));
   // One of several invoices that are each paid at once, as for a subscription, deducts none of the others.
-  if (prepaid === whole && totalOf(all) + whole <= orderPrice(purchase).amount.minor)
+  if (prepaid === whole && totalMinor(all) + whole <= orderPrice(purchase).amount.minor)
     return { advances: [], isCertain: true };
-  const exact = [all, ...all.map((each) => [each])].find((some) => totalOf(some) === prepaid);
+  const exact = [all, ...all.map((each) => [each])].find((some) => totalMinor(some) === prepaid);
   return { advances: exact ?? all, isCertain: exact !== undefined || all.length === 0 };
 }
 
@@ -59,9 +58,9 @@ export function amountToRecord(read: ReadInvoice, currency: string, purchase?: P
   const prepaid = total > 0 ? Math.max(0, minorOf(read.prepaid) - Math.min(0, unexplained)) : 0;
 
   const { advances, isCertain } = recordedAdvances(read, purchase, whole, prepaid);
-  const deducted = Math.min(prepaid, totalOf(advances));
+  const deducted = Math.min(prepaid, totalMinor(advances));
   const taxOfAdvances = advances.reduce((sum, { recoverableTax }) => sum + (recoverableTax?.minor ?? 0), 0);
-  const tax = minorOf(read.tax) - (deducted && Math.round(taxOfAdvances * (deducted / totalOf(advances))));
+  const tax = minorOf(read.tax) - (deducted && Math.round(taxOfAdvances * (deducted / totalMinor(advances))));
   const amount = whole - deducted;
   const fits = deducted === 0 || (tax / amount >= 0 && tax / amount <= 1);
   return {

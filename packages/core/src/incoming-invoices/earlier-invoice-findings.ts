@@ -2,7 +2,9 @@
 import { msg } from '@countersign/messages';
 import { isSameNumber } from '../finance/duplicate-invoices';
 import { billsInForce } from '../finance/open-invoices';
-import { notVoided, type Invoice, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import type { Invoice } from '../model/finance-records';
+import type { Purchase } from '../model/purchase';
 import { shortened } from '../shortened';
 import { invoicesNamedBy } from './amount-to-record';
 import type { Check } from './invoice-context';

@@ -1,7 +1,7 @@
 import { billsInForce } from '../finance/open-invoices';
 import { balanceBeforeDiscounts } from '../finance/outstanding-balance';
 import type { ActionContext } from '../model/action-context';
-import { entryDays } from '../model/entries';
+import { entryDays } from '../model/entry-rules';
 import { selectedOffer } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import { toAmount } from '../money/money';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { inputTaxCodes } from '../coding/access';
 import { isRoundedFrom } from '../coding/row-arithmetic';
-import type { Invoice } from '../model/purchase';
+import type { Invoice } from '../model/finance-records';
 import { orderPrice } from '../model/purchase-total';
 import { money } from '../money/money';
 import type { InvoiceContext } from './invoice-context';

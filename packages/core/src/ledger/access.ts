@@ -1,13 +1,8 @@
-import { holds, type Person, type Role } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
+import { checkHoldsAny, type PersonWithRoles, type Role } from '../people/person';
 
 /** Those who read the exports, and who enter the fixed accounts. */
 export const LEDGER_ROLES: readonly Role[] = ['finance', 'admin'];
 
-export function checkMayEnterAccounts(person: Person): CheckResult {
-  return LEDGER_ROLES.some((role) => holds(person, role)) ? undefined : refuse('not_allowed');
-}
+export const checkMayEnterAccounts = (person: PersonWithRoles) => checkHoldsAny(person, LEDGER_ROLES);
 
-export function checkMayExportOrClose(person: Person): CheckResult {
-  return holds(person, 'finance') ? undefined : refuse('not_allowed');
-}
+export const checkMayExportOrClose = (person: PersonWithRoles) => checkHoldsAny(person, ['finance']);

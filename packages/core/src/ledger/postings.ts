@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import { codingsOf } from '../coding/invoice-coding';
-import type { Invoice, Payment } from '../model/purchase';
+import type { Invoice, Payment } from '../model/finance-records';
 import { countsOn } from './closed-period';
 
 export type LedgerInvoice = Pick<

@@ -12,6 +12,8 @@ export type BankAccount = z.infer<typeof BankAccount>;
 export const ACCOUNT_STATUSES = ['waiting', 'confirmed', 'refused', 'replaced', 'removed'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 
+export const CURRENT_ACCOUNT_STATUSES = ['waiting', 'confirmed'] as const;
+
 /** Its IBAN, BIC and holder never change. A correction is a new account, with an id of its own. */
 export interface SupplierAccount extends BankAccount {
   id: string;

@@ -1,23 +1,14 @@
 import type { Day, Instant } from '../calendar';
 import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
-import type { Coding } from './coding';
-import type { Dispute } from './dispute';
+import type { Delivery, GoodsReturn } from './delivery-records';
 import type { StoredFile } from './files';
+import type { Invoice, Payment, TransferItem } from './finance-records';
 import type { LinkedRequest } from './linked-request';
 import type { MissedDate, Order, OrderChange, OrderLine } from './order';
 import type { Review, ReviewApproval } from './review';
 import type { Stage, Status } from './stages-and-statuses';
-import type {
-  AcceptanceKind,
-  AskKind,
-  Criterion,
-  DeliveryStatus,
-  InvitationStatus,
-  MailState,
-  OfferStatus,
-  TransferStatus,
-} from './vocabulary';
+import type { AcceptanceKind, AskKind, Criterion, InvitationStatus, MailState, OfferStatus } from './vocabulary';
 
 export interface Line {
   id: string;
@@ -107,93 +98,6 @@ export interface Acceptance {
 export interface ApprovalRate {
   currency: string;
   rate: Decimal | null;
-}
-
-/** Entries are never edited: a wrong one is voided and entered again. */
-export interface Entry {
-  id: string;
-  recordedBy: string;
-  recordedAt: Instant;
-  voidedAt: Instant | null;
-}
-
-export interface ReceivedLine {
-  lineId: string;
-  receivedQty: Decimal;
-}
-
-export interface Delivery extends Entry {
-  deliveredOn: Day;
-  noteNumber: string;
-  status: DeliveryStatus;
-  lines: readonly ReceivedLine[];
-  comment: string | null;
-  /** It replaced returned goods after the order was complete, so it does not make the order late. */
-  isReplacement: boolean;
-}
-
-export interface ReturnedLine {
-  lineId: string;
-  quantity: Decimal;
-  /** How many replacements are still to come. */
-  awaitedQty: Decimal;
-}
-
-export interface GoodsReturn extends Entry {
-  returnedOn: Day;
-  lines: readonly ReturnedLine[];
-  replacement: boolean;
-  comment: string;
-}
-
-export interface Invoice extends Entry {
-  number: string;
-  amount: Money;
-  recoverableTax: Money | null;
-  issuedOn: Day;
-  dueDate: Day;
-  /** The invoice that a credit note is for, if it names one. */
-  creditsInvoiceId: string | null;
-  /** It is this order's share of an invoice for several. */
-  shared: boolean;
-  /** That whole invoice's total, where it was stated. */
-  sharedTotal: Money | null;
-  /** The supplier collects it, so nobody transfers it. */
-  directDebit: boolean;
-  /** Its early-payment discount. Both are set, or neither. */
-  discountPercent: Decimal | null;
-  discountUntil: Day | null;
-  /** Set on the credit that records a discount: the payment that took it. */
-  paymentId: string | null;
-  /** Empty if it was recorded without rows and never corrected. Read it through `codingsOf` or `codingRowsOf`. */
-  codings: readonly Coding[];
-  dispute: Dispute | null;
-}
-
-export interface Payment extends Entry {
-  paidOn: Day;
-  amount: Money;
-  reference: string;
-  /** The invoices that it pays. A refund names none. */
-  invoiceIds: readonly string[];
-  /** With this payment, finance said that no more invoices will come. */
-  lastInvoice: boolean;
-  /** It was more than the goods and the signatures allowed, and was recorded because the money had left. */
-  beyondApproval: boolean;
-}
-
-/** An invoice's part in a transfer of a bank file. While its status is `sent`, the money is at the bank. */
-export interface TransferItem {
-  invoiceId: string;
-  fileId: string;
-  endToEndId: string;
-  executeOn: Day;
-  /** What is transferred. With the discount, it is all that was outstanding on the invoice. */
-  amount: Money;
-  discount: Money;
-  status: TransferStatus;
-  /** The payment that was recorded when the bank paid. Voiding that does not change the status. */
-  paymentId: string | null;
 }
 
 export interface Evaluation extends Record<Criterion, number> {
@@ -330,10 +234,6 @@ export function waitingChange({ orderChanges }: Purchase): OrderChange | undefin
 /** The amount without its recoverable tax. */
 export function netOf({ amount, recoverableTax }: Pick<Offer, 'amount' | 'recoverableTax'>): Money {
   return recoverableTax ? subtract(amount, recoverableTax) : amount;
-}
-
-export function notVoided<Item extends Entry>(entries: readonly Item[]): Item[] {
-  return entries.filter(({ voidedAt }) => voidedAt === null);
 }
 
 export function replacing<Item extends { id: string }>(items: readonly Item[], changed: Item): Item[] {

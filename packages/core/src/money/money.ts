@@ -1,5 +1,6 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
+import { sumBy } from '../collections';
 import { currencyDigits } from './currency';
 
 /** A number written out with a point and no exponent, such as `-1234.5`. */
@@ -60,6 +61,11 @@ export function sum(amounts: readonly Money[], currency: string): Money {
   }
   return { minor, currency };
 }
+
+/** In minor units, for records that are known to share a currency. */
+export const totalMinor = (records: readonly { amount: Money }[]) => sumBy(records, ({ amount }) => amount.minor);
+
+export const isSameAmount = (one: Money, other: Money) => one.minor === other.minor && one.currency === other.currency;
 
 export function negate({ minor, currency }: Money): Money {
   return { minor: 0 - minor, currency };

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import type { Day } from '../calendar';
+import type { ReceivedLine } from '../model/delivery-records';
 import type { OrderContent } from '../model/order';
-import { appliedChange, type Line, type Purchase, type ReceivedLine } from '../model/purchase';
+import { appliedChange, type Line, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import { scale, type Money } from '../money/money';
 import {

@@ -1,6 +1,8 @@
 import { addDays, daysBetween, type Day } from '../calendar';
+import type { Delivery } from '../model/delivery-records';
+import { notVoided } from '../model/entry';
 import type { MissedDate } from '../model/order';
-import { appliedChange, notVoided, selectedOffer, type Delivery, type Purchase } from '../model/purchase';
+import { appliedChange, selectedOffer, type Purchase } from '../model/purchase';
 import { goodsMayCome } from './goods-received';
 import { afterReceiving, isDeliveryOpen, outstandingQty } from './line-progress';
 import { orderContent } from './order-content';

@@ -1,12 +1,7 @@
 import Big from 'big.js';
-import {
-  notVoided,
-  type Delivery,
-  type GoodsReturn,
-  type Line,
-  type Purchase,
-  type ReceivedLine,
-} from '../model/purchase';
+import type { Delivery, GoodsReturn, ReceivedLine } from '../model/delivery-records';
+import { notVoided } from '../model/entry';
+import type { Line, Purchase } from '../model/purchase';
 import type { Decimal } from '../money/money';
 import { orderContent } from './order-content';
 

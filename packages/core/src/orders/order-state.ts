@@ -1,7 +1,8 @@
 import { addDays, type Day } from '../calendar';
 import type { RuleData } from '../model/action-context';
+import { notVoided } from '../model/entry';
 import type { Order } from '../model/order';
-import { itemOf, notVoided, selectedOffer, type Purchase } from '../model/purchase';
+import { itemOf, selectedOffer, type Purchase } from '../model/purchase';
 import type { OrderState } from '../model/vocabulary';
 import { goodsMayCome } from './goods-received';
 import { deliveredOnceOn, deliveryDueOn } from './late-delivery';

@@ -1,5 +1,6 @@
 import { msg, type Language } from '@countersign/messages';
 import type { Money } from '../money/money';
+import { refuse, type CheckResult } from '../refusal';
 
 export const ROLES = [
   'requester',
@@ -32,8 +33,14 @@ export function holds(person: Person, role: Role): boolean {
   return person.active && person.roles.includes(role);
 }
 
+export type PersonWithRoles = Pick<Person, 'active' | 'roles'>;
+
+export function checkHoldsAny({ active, roles }: PersonWithRoles, wanted: readonly Role[]): CheckResult {
+  return active && wanted.some((role) => roles.includes(role)) ? undefined : refuse('not_allowed');
+}
+
 /** Someone with a part in other people's purchases, as opposed to one who only requests. */
-export function isRoleHolder(person: Pick<Person, 'active' | 'roles'>): boolean {
+export function isRoleHolder(person: PersonWithRoles): boolean {
   return person.active && person.roles.some((role) => role !== 'requester');
 }
 

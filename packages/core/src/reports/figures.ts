@@ -1,7 +1,8 @@
 import { discountsTaken } from '../finance/open-invoices';
 import { invoiceBalance } from '../finance/outstanding-balance';
 import { uninvoicedRest } from '../finance/uninvoiced';
-import { findSelectedOffer, isApproved, isPastFinance, netOf, notVoided, type Purchase } from '../model/purchase';
+import { notVoided } from '../model/entry';
+import { findSelectedOffer, isApproved, isPastFinance, netOf, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import { convert } from '../money/exchange';
 import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';

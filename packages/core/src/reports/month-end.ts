@@ -1,7 +1,9 @@
 import type { Day } from '../calendar';
 import { discountsTaken } from '../finance/open-invoices';
 import { isInvoicedInFull } from '../finance/uninvoiced';
-import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
+import type { ReceivedLine } from '../model/delivery-records';
+import { notVoided } from '../model/entry';
+import { selectedOffer, type Purchase } from '../model/purchase';
 import { valueOfGoods } from '../orders/goods-received';
 import { asReceipts, totalReceipts } from '../orders/line-progress';
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { InvoiceIds, PaymentInput } from '../finance/input-schemas';
 import { STAGES, STATUSES } from '../model/stages-and-statuses';
 import { ORDER_STATES } from '../model/vocabulary';
+import { MAX_REQUESTS_TO_PAY } from '../schemas/batches';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 
@@ -102,8 +103,6 @@ export const MOST_GROUPS = 100;
 /** One ZIP holds the dossiers and files of this many requests at most. */
 export const MOST_DOSSIERS = 10_000;
 
-const MOST_RUN_PAYMENTS = 500;
-
 const RunPayment = PaymentInput.pick({ discount: true, lastInvoice: true, backdated: true }).extend({
   requestId: field.id(),
   version: field.version,
@@ -115,9 +114,9 @@ export type RunPayment = z.infer<typeof RunPayment>;
 
 export const PaymentRunInput = PaymentInput.omit({ amount: true, discount: true, invoiceIds: true }).extend({
   payments: field
-    .list(RunPayment, MOST_RUN_PAYMENTS, {
+    .list(RunPayment, MAX_REQUESTS_TO_PAY, {
       missing: fieldError('paying.tickPaidInvoices'),
-      tooMany: fieldError('paying.runTooLarge', { max: MOST_RUN_PAYMENTS }),
+      tooMany: fieldError('paying.runTooLarge', { max: MAX_REQUESTS_TO_PAY }),
     })
     .refine((payments) => payments.length > 0, fieldError('paying.tickPaidInvoices'))
     .refine(

@@ -6,6 +6,9 @@ import * as field from './fields';
 
 export const MAX_BATCH = 100;
 
+/** How many requests one payment run or bank file can pay. */
+export const MAX_REQUESTS_TO_PAY = 500;
+
 export const BatchItem = z.object({ requestId: field.id(), version: field.version });
 export type BatchItem = z.infer<typeof BatchItem>;
 

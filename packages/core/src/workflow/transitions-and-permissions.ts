@@ -39,8 +39,8 @@ import {
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { isNotVoided } from '../model/entries';
 import { hasRoomFor, hasRoomToCorrect } from '../model/entry-limits';
+import { isNotVoided } from '../model/entry-rules';
 import type { Stage } from '../model/stages-and-statuses';
 import type { NumberedRequest } from '../model/timeline';
 import type { ActionName, ItemKind } from '../model/vocabulary';

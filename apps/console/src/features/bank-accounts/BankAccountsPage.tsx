@@ -2,6 +2,7 @@ import {
   BANK_ACCOUNT_ROLES,
   BankAccountQuery,
   checkEntersAccounts,
+  CURRENT_ACCOUNT_STATUSES,
   isRoutineAccount,
   mayRead,
   type SupplierAccountView,
@@ -170,7 +171,7 @@ export function BankAccountsPage() {
               on={mine === true}
               onChange={(on) => list.set({ mine: on || undefined, status: undefined })}
             />
-            {(['waiting', 'confirmed'] as const).map((each) => (
+            {CURRENT_ACCOUNT_STATUSES.map((each) => (
               <FilterChip
                 key={each}
                 label={t(`bankAccount.status.${each}`)}

@@ -1,3 +1,4 @@
+import { checkMayUseBank } from '@countersign/core';
 import { mdiCheck } from '@mdi/js';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
@@ -10,7 +11,7 @@ import { useAction } from '../../ui/useAction';
 import { useBankStatus } from './queries';
 
 export function RestoreCheckBanner() {
-  const { roles, company } = useMe();
+  const me = useMe();
   const status = useBankStatus();
   const check = useAction(api.bankFiles.markChecked, () =>
     confirm({
@@ -26,8 +27,8 @@ export function RestoreCheckBanner() {
     </SmallButton>
   );
   return (
-    <Banner tone="amber" action={roles.includes('finance') && button}>
-      {t('bankPage.restore.banner', { time: formatDateTime(status.uncheckedSince, company.timeZone) })}
+    <Banner tone="amber" action={!checkMayUseBank(me) && button}>
+      {t('bankPage.restore.banner', { time: formatDateTime(status.uncheckedSince, me.company.timeZone) })}
     </Banner>
   );
 }

@@ -1,12 +1,9 @@
-import type { OpenInvoice, OpenInvoiceFilter } from '@countersign/core';
+import { MAX_REQUESTS_TO_PAY, type OpenInvoice, type OpenInvoiceFilter } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { api } from '../../services/api';
 import { t } from '../../ui/messages';
 import { useAction } from '../../ui/useAction';
 import type { Ticks } from './useTicks';
-
-/** One bank file or payment run takes this many requests. */
-const MOST_TICKS = 500;
 
 async function listed(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
   const invoices: OpenInvoice[] = [];
@@ -15,7 +12,7 @@ async function listed(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
     const page = await api.reports.openInvoices({ ...filter, limit: 100, cursor });
     invoices.push(...page.items);
     cursor = page.nextCursor ?? undefined;
-  } while (cursor && invoices.length < MOST_TICKS);
+  } while (cursor && invoices.length < MAX_REQUESTS_TO_PAY);
   return invoices;
 }
 
@@ -24,7 +21,9 @@ export function TickAllButton({ filter, total, ticks }: { filter: OpenInvoiceFil
   const { run, busy } = useAction(async () => ticks.set(await listed(filter), true));
   return (
     <Button variant="default" loading={busy} onClick={run}>
-      {total > MOST_TICKS ? t('invoicesPage.tickFirst', { max: MOST_TICKS }) : t('invoicesPage.tickAllPages')}
+      {total > MAX_REQUESTS_TO_PAY
+        ? t('invoicesPage.tickFirst', { max: MAX_REQUESTS_TO_PAY })
+        : t('invoicesPage.tickAllPages')}
     </Button>
   );
 }

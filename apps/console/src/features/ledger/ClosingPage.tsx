@@ -1,4 +1,4 @@
-import { BALANCE_REPORTS, monthEndsToClose, type Closing } from '@countersign/core';
+import { BALANCE_REPORTS, checkMayExportOrClose, monthEndsToClose, type Closing } from '@countersign/core';
 import { Anchor, Button, Group } from '@mantine/core';
 import { mdiLockOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
@@ -39,16 +39,16 @@ const closingColumns = (timeZone: string): Column<Closing>[] => [
 ];
 
 export function ClosingPage() {
-  const { roles, company } = useMe();
+  const me = useMe();
   const period = useQuery({ queryKey: ['closed-period'], queryFn: api.ledger.closedPeriod });
-  const monthEnds = period.data && monthEndsToClose(company.today, period.data.through);
+  const monthEnds = period.data && monthEndsToClose(me.company.today, period.data.through);
   /** The choices stay as they were opened, since a retry may find that its first try has closed them. */
   const [choices, setChoices] = useState<string[]>();
 
   return (
     <>
       <LedgerHeader subtitle={t('ledgerPage.closing.subtitle')}>
-        {roles.includes('finance') && (
+        {!checkMayExportOrClose(me) && (
           <Button
             leftSection={<Icon path={mdiLockOutline} />}
             disabled={!monthEnds?.length}
@@ -69,7 +69,7 @@ export function ClosingPage() {
             ) : (
               <Table
                 label={t('ledgerPage.closing.tab')}
-                columns={closingColumns(company.timeZone)}
+                columns={closingColumns(me.company.timeZone)}
                 rows={closings}
                 rowKey={({ through }) => through}
               />

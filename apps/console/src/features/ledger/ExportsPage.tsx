@@ -1,4 +1,4 @@
-import { PageQuery, type LedgerExport } from '@countersign/core';
+import { checkMayExportOrClose, PageQuery, type LedgerExport } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { mdiBookArrowRightOutline, mdiFolderZipOutline, mdiPlus, mdiPound } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
@@ -70,7 +70,7 @@ export function ExportsPage() {
         <Button variant="outline" leftSection={<Icon path={mdiPound} />} onClick={() => setDrawer('accounts')}>
           {t('ledgerPage.accounts.title')}
         </Button>
-        {me.roles.includes('finance') && (
+        {!checkMayExportOrClose(me) && (
           <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setDrawer('export')}>
             {t('ledgerPage.exports.add')}
           </Button>

@@ -1,3 +1,4 @@
+import { checkMayExportOrClose } from '@countersign/core';
 import { mdiCheck } from '@mdi/js';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
@@ -9,7 +10,7 @@ import { t } from '../../ui/messages';
 import { useAction } from '../../ui/useAction';
 
 export function RestoredNotice({ takenAt }: { takenAt: string }) {
-  const { roles, company } = useMe();
+  const me = useMe();
   const dismiss = useAction(api.ledger.dismissRestoreNotice, () =>
     confirm({
       title: t('ledgerPage.restored.confirmTitle'),
@@ -23,8 +24,8 @@ export function RestoredNotice({ takenAt }: { takenAt: string }) {
     </SmallButton>
   );
   return (
-    <Banner tone="amber" action={roles.includes('finance') && button}>
-      <b>{t('ledgerPage.restored.title', { time: formatDateTime(takenAt, company.timeZone) })}</b>{' '}
+    <Banner tone="amber" action={!checkMayExportOrClose(me) && button}>
+      <b>{t('ledgerPage.restored.title', { time: formatDateTime(takenAt, me.company.timeZone) })}</b>{' '}
       {t('ledgerPage.restored.detail')}
     </Banner>
   );

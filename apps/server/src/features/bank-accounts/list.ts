@@ -1,5 +1,6 @@
 import {
   BANK_ACCOUNT_ROLES,
+  CURRENT_ACCOUNT_STATUSES,
   field,
   mayRead,
   normalIban,
@@ -9,7 +10,7 @@ import {
 } from '@countersign/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { CURRENT_STATUSES, toSupplierAccount } from '../../company/bank-accounts';
+import { toSupplierAccount } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { containsWords } from '../../platform/database/dialects/dialect';
@@ -25,7 +26,7 @@ async function accountPage(db: Database, caller: Caller, query: BankAccountQuery
   let matching = db.query
     .selectFrom('supplierAccounts')
     .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-    .where('status', 'in', status ? [status] : CURRENT_STATUSES);
+    .where('status', 'in', status ? [status] : CURRENT_ACCOUNT_STATUSES);
   if (mine || !mayRead(caller.person, BANK_ACCOUNT_ROLES))
     matching = matching.where(waitsInOneOf(await groupsToConfirm(db, caller)));
   if (q) {

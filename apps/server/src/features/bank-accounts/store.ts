@@ -1,6 +1,5 @@
-import { shortIban, type AccountChange, type SupplierAccount } from '@countersign/core';
+import { groupBy, shortIban, type AccountChange, type SupplierAccount } from '@countersign/core';
 import { toSupplierAccount } from '../../company/bank-accounts';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { bit } from '../../platform/database/tables';
 import type { Administration } from '../administration/administer';

@@ -1,6 +1,8 @@
 import {
   accountWarnings,
   confirmersOf,
+  CURRENT_ACCOUNT_STATUSES,
+  groupBy,
   isCurrentAccount,
   itemOf,
   mayConfirmAccount,
@@ -12,11 +14,9 @@ import {
   type SupplierAccounts,
   type SupplierAccountView,
 } from '@countersign/core';
-import { CURRENT_STATUSES } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import { loadPeople } from '../../company/people';
 import { loadSuppliers } from '../../company/suppliers';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import { found } from '../../platform/http/refused';
@@ -33,7 +33,7 @@ async function suppliersByIban(db: Database, ibans: string[]) {
     .innerJoin('suppliers', 'suppliers.id', 'supplierId')
     .select(['iban', 'supplierId', 'name'])
     .where('iban', 'in', ibans)
-    .where('status', 'in', CURRENT_STATUSES)
+    .where('status', 'in', CURRENT_ACCOUNT_STATUSES)
     .orderBy('sortKey');
   return groupBy(ibans.length > 0 ? await holders.execute() : [], ({ iban }) => iban);
 }

@@ -4,13 +4,13 @@ import {
   confirmersOf,
   mayConfirmAccount,
   mayRead,
+  sumBy,
   type BankAccountSummary,
   type EnteredBy,
 } from '@countersign/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { toEnteredBy } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
 import { bit } from '../../platform/database/tables';

@@ -1,11 +1,11 @@
 import { checkFileIsOpen, type BankFile, type SheetFormat } from '@countersign/core';
-import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { COMPANY_LOCK } from '../../company/snapshot';
+import { downloadHeaders } from '../../platform/http/download';
 import { enforce, found } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
-import { sendTable } from '../spreadsheets/send-table';
+import { sendTable } from '../documents/send-table';
 
 const checkNotCancelled = (file: Pick<BankFile, 'status'>) =>
   file.status === 'cancelled' ? checkFileIsOpen(file) : undefined;
@@ -20,13 +20,7 @@ export async function sendPain001({ db, now }: Services, reply: FastifyReply, id
       await db.query.updateTable('bankFiles').set({ downloadedAt: now() }).where('id', '=', id).execute();
     return { ...file, xml: found(file.xml ?? undefined) };
   });
-  await reply
-    .headers({
-      'content-type': 'application/xml; charset=utf-8',
-      'content-disposition': attachmentNamed(`${messageId}.xml`),
-      'content-security-policy': "sandbox; default-src 'none'",
-    })
-    .send(xml);
+  await reply.headers(downloadHeaders(`${messageId}.xml`, 'application/xml; charset=utf-8')).send(xml);
 }
 
 /** Only those that have no outcome yet, so that nobody enters one twice. */

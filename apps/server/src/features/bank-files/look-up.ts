@@ -1,7 +1,6 @@
-import { paidAndVoided, toAmount, type ProposedTransfer, type ReadInvoice } from '@countersign/core';
+import { groupBy, paidAndVoided, toAmount, type ProposedTransfer, type ReadInvoice } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { supplierAndTwins } from '../invoices/find-similar-invoices';

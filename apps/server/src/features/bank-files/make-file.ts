@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { refuse, sendToBank, type BankFile, type BankFileInput } from '@countersign/core';
+import { groupBy, refuse, sendToBank, type BankFile, type BankFileInput } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { claimKey } from '../../company/idempotency';
-import { groupBy } from '../../platform/collections';
 import { insertInto } from '../../platform/database/prepared';
 import { bit, type Row } from '../../platform/database/tables';
 import { inTurns } from '../../platform/event-loop-turns';

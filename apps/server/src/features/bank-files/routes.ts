@@ -1,12 +1,11 @@
 import * as core from '@countersign/core';
-import type { onRequestHookHandler } from 'fastify';
 import * as z from 'zod';
 import { ownAccountOf } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import { FingerprintedHeaders, IdempotencyHeader, onceOf } from '../../company/idempotency';
+import { onlyIf, readableBy } from '../../company/role-hooks';
 import type { Database } from '../../platform/database/database';
 import { ById } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { administer } from '../administration/administer';
@@ -17,15 +16,8 @@ import { previewFile } from './plan-file';
 import { recordBankCheck, uncheckedSince } from './restore-check';
 import { listFiles, readFile, selectFiles } from './views';
 
-const readers: onRequestHookHandler = ({ caller }, _, done) => {
-  enforce(core.checkMayRead(caller.person, core.BANK_FILE_READERS));
-  done();
-};
-
-const finance: onRequestHookHandler = ({ caller }, _, done) => {
-  enforce(core.checkMayUseBank(caller.person));
-  done();
-};
+const readers = readableBy(core.BANK_FILE_READERS);
+const finance = onlyIf(core.checkMayUseBank);
 
 async function bankStatus(db: Database, { company }: Caller): Promise<core.BankStatus> {
   const hasAccount = ownAccountOf(company) !== null;

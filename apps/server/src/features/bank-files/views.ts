@@ -1,4 +1,5 @@
 import {
+  groupBy,
   toDecimal,
   totalsPerCurrency,
   toTimestamp,
@@ -11,7 +12,6 @@ import {
 import type { Message } from '@countersign/messages';
 import * as z from 'zod';
 import { confirmedAccounts } from '../../company/bank-accounts';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/http/paging';

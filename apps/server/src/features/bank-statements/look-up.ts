@@ -1,13 +1,13 @@
-import type {
-  Day,
-  InvoiceToMatch,
-  KnownTransfer,
-  NamedInvoice,
-  PaymentToMatch,
-  TransferToMatch,
+import {
+  groupBy,
+  type Day,
+  type InvoiceToMatch,
+  type KnownTransfer,
+  type NamedInvoice,
+  type PaymentToMatch,
+  type TransferToMatch,
 } from '@countersign/core';
 import { confirmedAccounts } from '../../company/bank-accounts';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf } from '../../platform/event-loop-turns';
 

@@ -8,7 +8,7 @@ import {
 } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { msg } from '../../platform/messages';
-import type { NamedFile } from '../invoice-reading/documents';
+import type { NamedFile } from '../../platform/named-file';
 import { problemOf, Unreadable } from '../invoice-reading/unreadable';
 import { collect, isXml, type XmlRules } from '../invoice-reading/xml/collect';
 import { pathTree } from '../invoice-reading/xml/path-table';

@@ -3,13 +3,13 @@ import {
   isClosed,
   isPayment,
   statementWarnings,
+  sumBy,
   toAmount,
   totalsPerCurrency,
   type BankStatementResult,
   type Booking,
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { translatorFor } from '../../platform/messages';
 import type { Services } from '../../purchases/services';

@@ -1,6 +1,7 @@
 import { setImmediate as otherCalls } from 'node:timers/promises';
 import {
   daysToSearch,
+  groupBy,
   isReturn,
   ownIdFinder,
   paymentDay,
@@ -12,7 +13,6 @@ import {
   type TransferOutcome,
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf } from '../../platform/event-loop-turns';
 import { translatorFor } from '../../platform/messages';

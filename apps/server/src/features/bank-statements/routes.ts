@@ -1,26 +1,18 @@
 import * as core from '@countersign/core';
 import multipart from '@fastify/multipart';
-import type { onRequestHookHandler } from 'fastify';
 import * as z from 'zod';
+import { onlyIf, readableBy } from '../../company/role-hooks';
 import { limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { ById } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
+import { receiveForm } from '../../platform/http/receive-form';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
-import { receiveForm } from '../incoming-invoices/upload';
 import { acceptSuggestions } from './accept-suggestions';
 import { listAlerts, resolveAlert } from './alerts';
 import { readUpload } from './reading-job';
 import { recordStatement } from './record-statement';
-
-const only =
-  (check: (person: core.Person) => core.CheckResult): onRequestHookHandler =>
-  ({ caller }, _, done) => {
-    enforce(check(caller.person));
-    done();
-  };
 
 export function bankStatementRoutes(app: Http, services: Services): void {
   const { db } = services;
@@ -30,7 +22,7 @@ export function bankStatementRoutes(app: Http, services: Services): void {
   app.post(
     '/bank-statements',
     {
-      onRequest: only(core.checkMayUseBank),
+      onRequest: onlyIf(core.checkMayUseBank),
       schema: { querystring: core.BankStatementQuery, response: { 200: core.BankStatementResult } },
     },
     (request) =>
@@ -44,7 +36,7 @@ export function bankStatementRoutes(app: Http, services: Services): void {
   app.post(
     '/bank-statements/accept',
     {
-      onRequest: only(core.checkMayUseBank),
+      onRequest: onlyIf(core.checkMayUseBank),
       schema: { body: core.AcceptSuggestionsInput, response: { 200: core.AcceptedSuggestions } },
     },
     ({ caller, body }) => acceptSuggestions(services, caller, body.tokens),
@@ -53,7 +45,7 @@ export function bankStatementRoutes(app: Http, services: Services): void {
   app.get(
     '/bank-alerts',
     {
-      onRequest: only((person) => core.checkMayRead(person, core.BANK_FILE_READERS)),
+      onRequest: readableBy(core.BANK_FILE_READERS),
       schema: { response: { 200: z.object({ items: z.array(core.BankAlert) }) } },
     },
     ({ caller }) => listAlerts(db, caller),
@@ -62,7 +54,7 @@ export function bankStatementRoutes(app: Http, services: Services): void {
   app.post(
     '/bank-alerts/:id/resolve',
     {
-      onRequest: only(core.checkMayResolveAlert),
+      onRequest: onlyIf(core.checkMayResolveAlert),
       schema: { params: ById, body: core.CommentInput, response: { 200: core.BankAlert } },
     },
     ({ caller, params, body }) => resolveAlert(db, caller, params.id, body),

@@ -1,16 +1,17 @@
 import { timingSafeEqual } from 'node:crypto';
 import {
   cautionsAbout,
+  groupBy,
   invalid,
   marksOf,
   toAmount,
+  totalMinor,
   type BankSuggestion,
   type Booking,
   type BookingMarks,
   type DebitOnRequest,
   type Match,
 } from '@countersign/core';
-import { groupBy, sumBy } from '../../platform/collections';
 import { Refused } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
 import { sign } from '../../platform/secrets';
@@ -54,7 +55,7 @@ function targetsOf(parts: Match['parts']): Pick<Suggested, 'transferIds' | 'debi
     debits: [...groupBy(invoices, ({ request }) => request.id)].map(([requestId, own]) => ({
       requestId,
       invoiceIds: own.map(({ id }) => id),
-      amount: { ...own[0].amount, minor: sumBy(own, ({ amount }) => amount.minor) },
+      amount: { ...own[0].amount, minor: totalMinor(own) },
     })),
   };
 }

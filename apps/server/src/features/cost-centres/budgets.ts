@@ -2,6 +2,7 @@ import {
   financialYear,
   financialYearName,
   furtherBudgetName,
+  groupBy,
   money,
   toDecimal,
   type BudgetCopyInput,
@@ -12,7 +13,6 @@ import {
 import { sql } from 'kysely';
 import { budgetYear, withBudgets } from '../../company/cost-centres';
 import type { CompanySnapshot } from '../../company/snapshot';
-import { groupBy } from '../../platform/collections';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { translatorFor } from '../../platform/messages';
 import type { Administration, EditContext } from '../administration/administer';

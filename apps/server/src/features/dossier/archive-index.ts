@@ -1,6 +1,6 @@
 import type { FileItem, RequestDetail } from '@countersign/core';
 import { msg, type Translator } from '../../platform/messages';
-import type { Table } from '../spreadsheets/send-table';
+import type { Table } from '../documents/send-table';
 
 type IndexedRequest = Pick<RequestDetail, 'number' | 'title' | 'status' | 'total'> & { supplier?: string };
 

@@ -1,9 +1,9 @@
 import { checkMayRead, MOST_DOSSIERS, refuse, REPORT_ROLES, RequestFilter } from '@countersign/core';
-import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../../company/caller';
 import { toPerson } from '../../company/people';
 import { snapshotAt } from '../../company/snapshot';
+import { downloadHeaders } from '../../platform/http/download';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
@@ -57,11 +57,7 @@ export function archiveRoute(app: Http, services: Services): void {
 
     const entries = archiveEntries(services, caller, drawn(services, request, seqs));
     await reply
-      .headers({
-        'content-type': 'application/zip',
-        'content-disposition': attachmentNamed(`dossiers-${caller.company.today}.zip`),
-        'content-security-policy': "sandbox; default-src 'none'",
-      })
+      .headers(downloadHeaders(`dossiers-${caller.company.today}.zip`, 'application/zip'))
       .send(await zipStream(entries, call.signal));
   });
 }

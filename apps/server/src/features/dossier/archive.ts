@@ -7,7 +7,7 @@ import { translatorFor } from '../../platform/messages';
 import type { ZipEntry } from '../../platform/zip-stream';
 import type { Services } from '../../purchases/services';
 import type { PdfFile } from '../documents/pdf-jobs';
-import { toXlsx } from '../spreadsheets/send-table';
+import { toXlsx } from '../documents/send-table';
 import { indexTable, problemReport, type IndexRow } from './archive-index';
 import { folderNamer } from './entry-names';
 

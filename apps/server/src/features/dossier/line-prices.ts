@@ -1,5 +1,4 @@
-import type { LineView, OfferView, RequestDetail } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
+import { groupBy, type LineView, type OfferView, type RequestDetail } from '@countersign/core';
 import type { Translator } from '../../platform/messages';
 import { heading, prose, quiet, strong, table, type Block } from '../documents/typesetting/content';
 import { quantityAtPrice } from './labels';

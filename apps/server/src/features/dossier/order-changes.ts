@@ -1,4 +1,5 @@
 import {
+  groupBy,
   itemOf,
   type Amount,
   type OrderLine,
@@ -6,7 +7,6 @@ import {
   type TimelineEntry,
   type TimelineKind,
 } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
 import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { quantityAtPrice, quoted, whoActed, type FormatTime } from './labels';

@@ -1,8 +1,8 @@
 import { open } from 'node:fs/promises';
 import type { StoredFile } from '@countersign/core';
-import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { FileStore } from '../../platform/file-store';
+import { downloadHeaders } from '../../platform/http/download';
 
 export async function sendStoredFile(
   reply: FastifyReply,
@@ -11,11 +11,7 @@ export async function sendStoredFile(
 ): Promise<void> {
   const content = await open(store.locate(file.storagePath));
   await reply
-    .headers({
-      'content-type': file.mimeType,
-      'content-length': file.sizeBytes,
-      'content-disposition': attachmentNamed(file.name),
-      'content-security-policy': "sandbox; default-src 'none'",
-    })
+    .headers(downloadHeaders(file.name, file.mimeType))
+    .header('content-length', file.sizeBytes)
     .send(content.createReadStream());
 }

@@ -1,6 +1,7 @@
 import {
   expectedDelivery,
   fold,
+  groupBy,
   matchesSearch,
   type ExpectedDelivery,
   type ExpectedDeliveryQuery,
@@ -9,7 +10,6 @@ import {
 } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { inTurns, ITEMS_PER_TURN } from '../../platform/event-loop-turns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';

@@ -1,8 +1,7 @@
 import {
-  holds,
+  checkHoldsAny,
   invalid,
   isApproved,
-  refuse,
   requireComment,
   type CommentInput,
   type IncomingInvoice,
@@ -21,7 +20,7 @@ import { viewOf } from './view';
 
 const OPEN = { status: 'open', closedAt: null, closedBy: null, comment: null } as const;
 
-export const checkIsFinance = (person: Person) => (holds(person, 'finance') ? undefined : refuse('not_allowed'));
+export const checkIsFinance = (person: Person) => checkHoldsAny(person, ['finance']);
 
 export const closedNow = ({ person, company }: Caller) => ({ closedAt: company.now, closedBy: person.name });
 

@@ -2,13 +2,14 @@ import { invalid, RecordIncomingInput, refuse, type RequestDetail } from '@count
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { onceOf, type FingerprintedHeaders } from '../../company/idempotency';
+import { receiveForm } from '../../platform/http/receive-form';
 import { enforce, found, Refused } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { isZip } from '../invoice-reading/zip';
 import { recordIncoming } from './record';
-import { addUpload, receiveForm } from './upload';
+import { addUpload } from './upload';
 
 function parseJson(text = ''): unknown {
   try {

@@ -10,6 +10,7 @@ import {
   recordingCurrency,
   refuse,
   statedRatesOf,
+  totalMinor,
   withOverrides,
   type Day,
   type InvoiceContext,
@@ -64,7 +65,7 @@ async function noteEntry(
     .insertInto('incomingEntries')
     .values({ incomingId: invoice.id, requestSeq: request.seq, invoiceId, fileId: attached ? fileId : null })
     .execute();
-  const recorded = (await entriesOf(db, invoice.id)).reduce((total, { amount }) => total + amount.minor, 0);
+  const recorded = totalMinor(await entriesOf(db, invoice.id));
   if (!sharedTotal || Math.abs(recorded) >= Math.abs(sharedTotal.minor))
     await updateInvoice(db, invoice, { status: 'recorded', ...closedNow(caller) });
 }

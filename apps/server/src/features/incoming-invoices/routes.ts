@@ -2,8 +2,10 @@ import * as core from '@countersign/core';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest, onRequestHookHandler } from 'fastify';
 import { FingerprintedHeaders, IdempotencyHeader, onceOf } from '../../company/idempotency';
+import { readableBy } from '../../company/role-hooks';
 import { limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { ById } from '../../platform/http/params';
+import { receiveForm } from '../../platform/http/receive-form';
 import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
@@ -18,16 +20,13 @@ import { recordIncoming, recordReady } from './record';
 import { recordFile } from './record-file';
 import { startRequest } from './start-request';
 import { loadWithAllLines } from './stored-invoices';
-import { addUpload, receiveForm } from './upload';
+import { addUpload } from './upload';
 import { viewOf } from './view';
 
 /** An upload is held in memory until it has been read. */
 const MOST_BYTES_AT_ONCE = 8 * core.MAX_FILE_BYTES;
 
-const readers: onRequestHookHandler = ({ caller }, _, done) => {
-  enforce(core.checkMayRead(caller.person, core.INCOMING_INVOICE_ROLES));
-  done();
-};
+const readers = readableBy(core.INCOMING_INVOICE_ROLES);
 
 /** A key that gets this far was made for this route. */
 const finance: onRequestHookHandler = ({ caller }, _, done) => {

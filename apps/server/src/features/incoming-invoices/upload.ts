@@ -1,17 +1,16 @@
-import { DAY, HOUR, invalid, MAX_FILE_BYTES, refuse, type AddInvoicesQuery, type RefusalCode } from '@countersign/core';
+import { DAY, HOUR, invalid, refuse, type AddInvoicesQuery, type RefusalCode } from '@countersign/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
-import { leastFileBytes } from '../../platform/http/bytes-at-once';
-import { enforce, Refused } from '../../platform/http/refused';
+import { enforce } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
+import type { NamedFile } from '../../platform/named-file';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { KeyCaller } from '../api-keys/key-access';
-import type { NamedFile } from '../invoice-reading/documents';
 import { isZip } from '../invoice-reading/zip';
 import { approvedNumber } from './change-status';
 import { InvoiceIntake } from './intake';
@@ -37,27 +36,6 @@ async function checkDailyLimit(db: Database, { person, company: { now } }: Calle
   const { bytes } = only(await bytesAdded(db, person.id, now - DAY, now + HOUR));
   if (bytes < DAILY_GIGABYTES * 2 ** 30) return undefined;
   return refuse('daily_upload_limit', { message: msg('incomingInvoice.dailyLimit', { gigabytes: DAILY_GIGABYTES }) });
-}
-
-/** Reads one byte more than the limit, so that the reader can tell a file that is too large. */
-export async function receiveForm(request: FastifyRequest) {
-  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
-  const fields = new Map<string, string>();
-  const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 4096 };
-  const options = { limits, throwFileSizeLimit: false };
-  async function readForm() {
-    let file: NamedFile | undefined;
-    for await (const part of request.parts(options)) {
-      if (part.type === 'file') file = { name: part.filename || '', bytes: await part.toBuffer() };
-      else if (typeof part.value === 'string') fields.set(part.fieldname, part.value);
-    }
-    return file;
-  }
-  // If the caller has disconnected, reading their form would wait for ever.
-  request.call.signal.throwIfAborted();
-  const file = await readForm().catch(() => undefined);
-  if (!file) throw new Refused(invalid('file', msg('upload.malformed')));
-  return { file: { ...file, name: fields.get('name') ?? file.name }, fields };
 }
 
 export async function addUpload(

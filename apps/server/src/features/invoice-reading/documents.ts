@@ -1,11 +1,6 @@
 import type { FileExtension, InvoiceSource, ReadInvoice } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 
-export interface NamedFile {
-  name: string;
-  bytes: Buffer;
-}
-
 /** What a file's content is, whatever its name says. */
 export interface FileType {
   extension: FileExtension | 'xml';

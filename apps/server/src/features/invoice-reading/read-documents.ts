@@ -1,8 +1,9 @@
 import { MAX_FILE_BYTES } from '@countersign/core';
 import { msg } from '../../platform/messages';
+import type { NamedFile } from '../../platform/named-file';
 import type { Workers } from '../../platform/workers/jobs';
 import { OverLimit } from '../../platform/workers/limits';
-import type { IncomingDocument, NamedFile } from './documents';
+import type { IncomingDocument } from './documents';
 import { READING_LIMITS, readInvoiceFile } from './jobs';
 import { problemOf, tooLarge } from './unreadable';
 import { filesInZip, isZip } from './zip';

@@ -1,8 +1,8 @@
 import type { Instant } from '@countersign/core';
 import type { Language } from '@countersign/messages';
+import type { NamedFile } from '../../platform/named-file';
 import type { Workers } from '../../platform/workers/jobs';
 import type { PdfFile } from '../documents/pdf-jobs';
-import type { NamedFile } from './documents';
 import { drawInvoiceXml } from './jobs';
 
 /**

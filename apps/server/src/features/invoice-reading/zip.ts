@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { allowedExtension, MAX_FILE_BYTES } from '@countersign/core';
 import { fromBufferPromise, getFileNameLowLevel, type Entry, type ZipFile } from 'yauzl';
 import { msg } from '../../platform/messages';
-import type { NamedFile } from './documents';
+import type { NamedFile } from '../../platform/named-file';
 import { MEGABYTE, tooLarge, Unreadable } from './unreadable';
 
 const MAX_ENTRIES = 5000;

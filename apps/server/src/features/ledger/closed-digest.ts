@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { groupBy } from '../../platform/collections';
+import { groupBy } from '@countersign/core';
 import type { Row } from '../../platform/database/tables';
 
 /** Carries a closing's digest on over more of its requests. Both lists are in the order of their keys. */

@@ -4,8 +4,8 @@ import type { Database } from '../../platform/database/database';
 import type { Translator } from '../../platform/messages';
 import type { ZipEntry } from '../../platform/zip-stream';
 import type { Services } from '../../purchases/services';
+import { toCsv, toXlsx } from '../documents/send-table';
 import { checkedFile } from '../dossier/archive';
-import { toCsv, toXlsx } from '../spreadsheets/send-table';
 import { journalTable } from './journal-table';
 import { entriesIn } from './read-exports';
 

@@ -3,6 +3,7 @@ import {
   itemOf,
   journalEntry,
   reversalOf,
+  sumBy,
   type Day,
   type JournalCompany,
   type MoneyEntry,
@@ -10,7 +11,6 @@ import {
 import type { Caller } from '../../company/caller';
 import { claimKey, type Once } from '../../company/idempotency';
 import { currentSnapshot } from '../../company/snapshot';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { batchesOf } from '../../platform/event-loop-turns';

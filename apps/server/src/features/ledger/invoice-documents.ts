@@ -1,6 +1,5 @@
 import { extname } from 'node:path/posix';
-import type { JournalEntry } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
+import { groupBy, type JournalEntry } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { folderNamer } from '../dossier/entry-names';
 

@@ -1,6 +1,6 @@
 import type { JournalRow, LedgerExport } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
-import type { Column, Table } from '../spreadsheets/send-table';
+import type { Column, Table } from '../documents/send-table';
 import { entriesIn, type DatedEntry } from './read-exports';
 
 interface Row extends JournalRow {

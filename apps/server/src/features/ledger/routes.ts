@@ -1,15 +1,15 @@
 import * as core from '@countersign/core';
-import { create as attachmentNamed } from 'content-disposition';
 import { IdempotencyHeader, onceOf } from '../../company/idempotency';
+import { readableBy } from '../../company/role-hooks';
+import { downloadHeaders } from '../../platform/http/download';
 import { ById } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { translatorFor } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import { zipStream } from '../../platform/zip-stream';
 import type { Services } from '../../purchases/services';
 import { administer } from '../administration/administer';
-import { sendTable } from '../spreadsheets/send-table';
+import { sendTable } from '../documents/send-table';
 import { beginClosing, readClosedPeriod } from './closing';
 import { exportArchive } from './export-archive';
 import { beginExport } from './exporting';
@@ -24,10 +24,7 @@ import { findWithoutTaxCode } from './without-tax-code';
 export function ledgerRoutes(app: Http, services: Services): void {
   const { db } = services;
 
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(core.checkMayRead(caller.person, core.LEDGER_ROLES));
-    done();
-  });
+  app.addHook('preHandler', readableBy(core.LEDGER_ROLES));
 
   app.get(
     '/ledger-exports',
@@ -74,11 +71,7 @@ export function ledgerRoutes(app: Http, services: Services): void {
     const { call, caller, params } = request;
     const made = await loadExport(db, params.id);
     await reply
-      .headers({
-        'content-type': 'application/zip',
-        'content-disposition': attachmentNamed(`${journalTable(db, made).name}.zip`),
-        'content-security-policy': "sandbox; default-src 'none'",
-      })
+      .headers(downloadHeaders(`${journalTable(db, made).name}.zip`, 'application/zip'))
       .send(await zipStream(exportArchive(services, translatorFor(caller), made), call.signal));
   });
 

@@ -1,6 +1,7 @@
 import {
   blockerOf,
   canDo,
+  groupBy,
   holds,
   isOpenOffer,
   isRoleHolder,
@@ -17,7 +18,6 @@ import {
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { toPerson } from '../../company/people';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';

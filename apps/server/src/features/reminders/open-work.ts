@@ -1,7 +1,6 @@
-import type { OpenWork, Task } from '@countersign/core';
+import { groupBy, type OpenWork, type Task } from '@countersign/core';
 import { sql } from 'kysely';
 import { toDispute } from '../../company/suppliers';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { toRouting } from '../../purchases/store/routings';

@@ -1,6 +1,12 @@
-import { remittanceLines, selectedOffer, supplierOf, totalsPerCurrency, type RemittanceLine } from '@countersign/core';
+import {
+  groupBy,
+  remittanceLines,
+  selectedOffer,
+  supplierOf,
+  totalsPerCurrency,
+  type RemittanceLine,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { batchesOf } from '../../platform/event-loop-turns';

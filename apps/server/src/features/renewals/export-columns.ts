@@ -1,6 +1,6 @@
 import { actorLabel, type ListedRenewal } from '@countersign/core';
 import { msg } from '../../platform/messages';
-import type { Column } from '../spreadsheets/send-table';
+import type { Column } from '../documents/send-table';
 
 export const RENEWAL_COLUMNS: Column<ListedRenewal>[] = [
   { header: msg('reportExport.column.number'), width: 16, value: ({ number }) => number },

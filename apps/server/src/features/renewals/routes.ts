@@ -1,20 +1,16 @@
 import * as core from '@countersign/core';
-import type { preHandlerHookHandler } from 'fastify';
 import { IdempotencyHeader } from '../../company/idempotency';
+import { readableBy } from '../../company/role-hooks';
 import { ById } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { actionRouter, CommentBody, onRequest } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
-import { sendTable } from '../spreadsheets/send-table';
+import { sendTable } from '../documents/send-table';
 import { RENEWAL_COLUMNS } from './export-columns';
 import { allRenewals, listRenewals } from './list';
 import { renewRequest } from './renew';
 
-const forReportReaders: preHandlerHookHandler = ({ caller }, _, done) => {
-  enforce(core.checkMayRead(caller.person, core.REPORT_ROLES));
-  done();
-};
+const forReportReaders = readableBy(core.REPORT_ROLES);
 
 export function renewalRoutes(app: Http, services: Services): void {
   const { db } = services;

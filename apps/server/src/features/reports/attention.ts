@@ -1,8 +1,15 @@
-import { isOldRate, stuckView, toTimestamp, type AttentionReport, type CompanyData } from '@countersign/core';
+import {
+  groupBy,
+  isOldRate,
+  stuckView,
+  sumBy,
+  toTimestamp,
+  type AttentionReport,
+  type CompanyData,
+} from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import { toPerson } from '../../company/people';
-import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { translatorFor } from '../../platform/messages';
 import { assignQuickly, enoughFor } from '../../purchases/tasks/quick-assignment';

@@ -1,6 +1,8 @@
 import {
   atFixedRate,
+  groupBy,
   isClosed,
+  sumBy,
   toAmount,
   totalsPerCurrency,
   type BalanceFilter,
@@ -10,7 +12,6 @@ import {
   type OpenBalance,
   type ReportedRequest,
 } from '@countersign/core';
-import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { asking, inCompanyCurrency, type Asked, type Window } from './report-query';

@@ -1,14 +1,15 @@
 import {
   budgetBalance,
   financialYear,
+  groupBy,
   isBudgetClosed,
   pendingBudgetYear,
   sumBudgets,
+  sumBy,
   type BudgetReport,
   type YearQuery,
 } from '@countersign/core';
 import { sql } from 'kysely';
-import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { inCompanyCurrency, sumOf, usesBudgetOf, type Asked } from './report-query';
 

@@ -1,7 +1,7 @@
 import * as core from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { msg, type Translator } from '../../platform/messages';
-import type { Column } from '../spreadsheets/send-table';
+import type { Column } from '../documents/send-table';
 import type { BookedInvoice, BookedPayment } from './accounting-export';
 
 type Columns<Row> = Column<Row>[];

@@ -5,7 +5,7 @@ import { translatorFor } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Workers } from '../../platform/workers/jobs';
 import type { JobContext, Services } from '../../purchases/services';
-import { sendTable, type Table } from '../spreadsheets/send-table';
+import { sendTable, type Table } from '../documents/send-table';
 import * as columns from './export-columns';
 import { REPORT_JOBS } from './jobs';
 import { asking, periodOf, type Asked } from './report-query';

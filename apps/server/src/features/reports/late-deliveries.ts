@@ -1,6 +1,5 @@
-import type { Day, LateDeliveriesReport, Period, PeriodQuery } from '@countersign/core';
+import { sumBy, type Day, type LateDeliveriesReport, type Period, type PeriodQuery } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { periodOf, rowCount, seenFigures, type Asked } from './report-query';
 import { GROUPINGS } from './spend';

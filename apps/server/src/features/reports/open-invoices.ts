@@ -2,6 +2,7 @@ import {
   dayIn,
   fold,
   referenceKey,
+  sumBy,
   toAmount,
   totalsPerCurrency,
   type Day,
@@ -11,7 +12,6 @@ import {
 } from '@countersign/core';
 import { sql } from 'kysely';
 import { toDispute } from '../../company/suppliers';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { contains } from '../../platform/database/dialects/dialect';
 import type { Row } from '../../platform/database/tables';

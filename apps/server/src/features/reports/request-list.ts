@@ -6,6 +6,7 @@ import {
   daysLate,
   financialYear,
   financialYearName,
+  groupBy,
   monthOf,
   orderStateOn,
   pendingBudgetYear,
@@ -20,7 +21,6 @@ import {
 } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanySnapshot } from '../../company/snapshot';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { isFoundBy } from '../../purchases/listing/search';
 import { wasOverdueIn } from './late-deliveries';

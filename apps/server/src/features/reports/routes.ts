@@ -1,6 +1,7 @@
 import * as core from '@countersign/core';
 import type { FastifyRequest } from 'fastify';
 import { mailHealth } from '../../company/mail-health';
+import { readableBy } from '../../company/role-hooks';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { ById } from '../../platform/http/params';
 import { enforce } from '../../platform/http/refused';
@@ -37,10 +38,7 @@ const answering = <Query, Report>(querystring: Query, report: Report) => ({
 export function reportRoutes(app: Http, services: Services): void {
   const workFor = (call: FastifyRequest['call']) => forCall(services.workers, call);
 
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(core.checkMayRead(caller.person, core.REPORT_ROLES));
-    done();
-  });
+  app.addHook('preHandler', readableBy(core.REPORT_ROLES));
 
   app.get('/reports/overview', answering(core.YearQuery, core.OverviewReport), ({ call, caller, query }) =>
     workFor(call).run(REPORT_JOBS.overviewReport, asking(caller, query)),

@@ -1,5 +1,6 @@
 import {
   monthsIn,
+  sumBy,
   totalsPerCurrency,
   type Period,
   type SavingsReport,
@@ -8,7 +9,6 @@ import {
   type SpendReport,
 } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
-import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { approvedIn, inCompanyCurrency, periodOf, rowCount, sumOf, type Asked } from './report-query';
 

@@ -43,12 +43,12 @@ import { listCategories } from '../categories/list';
 import { categoryToRow } from '../categories/save';
 import { LEDGER_ACCOUNTS, TAX_CODES } from '../coding/lists';
 import { listCostCentres } from '../cost-centres/list';
+import type { Column, Table } from '../documents/send-table';
 import { listRates } from '../exchange-rates/list';
 import { listDelegations } from '../people/deputies';
 import { listUsers } from '../people/list';
 import { listRules } from '../reviews/list-rules';
 import { listSuppliers } from '../suppliers/list';
-import type { Column, Table } from './send-table';
 
 const PAGE_SIZE = 1000;
 

@@ -1,6 +1,7 @@
 import {
   caseless,
   fold,
+  groupBy,
   invalid,
   MAX_REVIEWERS,
   peopleCell,
@@ -9,7 +10,6 @@ import {
   type Refusal,
   type RowValues,
 } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
 import type { Row } from '../../platform/database/tables';
 import { batchesOf } from '../../platform/event-loop-turns';
 import { msg } from '../../platform/messages';

@@ -25,10 +25,10 @@ import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
+import { sendTable } from '../documents/send-table';
 import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';
 import { importFile } from './import-file';
 import { jsonStream } from './json-stream';
-import { sendTable } from './send-table';
 
 // One byte more than the limit is read, to tell a file that is too large from one that just fits.
 const formFor = (kind: ImportKind) => ({

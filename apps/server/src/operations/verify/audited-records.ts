@@ -3,6 +3,7 @@ import {
   codeAndName,
   FIXED_ACCOUNTS,
   flatSupplier,
+  groupBy,
   NO_ADDRESS,
   shortIban,
   toDecimal,
@@ -15,7 +16,6 @@ import { toCategory } from '../../company/review-policy';
 import { loadSuppliers, toDispute, toSupplier } from '../../company/suppliers';
 import { auditedAccount } from '../../features/bank-accounts/store';
 import { auditedFixedAccounts, readFixedAccounts } from '../../features/ledger/fixed-accounts';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';

@@ -1,13 +1,13 @@
 import {
   findSelectedOffer,
   fold,
+  groupBy,
   isStopped,
   requestSearchText,
   withSearchTags,
   type Purchase,
   type RuleData,
 } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { TrigramIndex } from '../../platform/database/dialects/dialect';
 import { trigramRow } from '../../platform/database/dialects/trigram-text';

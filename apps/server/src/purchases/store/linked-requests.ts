@@ -1,5 +1,4 @@
-import type { CountedAmount, LinkedRequest } from '@countersign/core';
-import { groupBy } from '../../platform/collections';
+import { groupBy, type CountedAmount, type LinkedRequest } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';

@@ -1,7 +1,7 @@
+import { groupBy } from '@countersign/core';
 import { toPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
 import { loadSuppliers, withPaymentTerms } from '../../company/suppliers';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import type { Row } from '../../platform/database/tables';

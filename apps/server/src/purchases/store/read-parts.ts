@@ -1,5 +1,5 @@
+import { groupBy } from '@countersign/core';
 import { sql } from 'kysely';
-import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row, Tables } from '../../platform/database/tables';

@@ -1,5 +1,6 @@
 import {
   actingName,
+  groupBy,
   type Coding,
   type LinkedRequest,
   type OrderLine,
@@ -11,7 +12,6 @@ import {
   type StoredFile,
 } from '@countersign/core';
 import { toDispute } from '../../company/suppliers';
-import { groupBy } from '../../platform/collections';
 import type { Row } from '../../platform/database/tables';
 import type { PartRows } from './read-parts';
 

@@ -15,7 +15,7 @@ import { invoiceBalance } from '../../finance/outstanding-balance';
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
 import type { FinanceView } from '../../finance/view-schemas';
-import type { Invoice } from '../../model/purchase';
+import type { Invoice } from '../../model/finance-records';
 import { orderPrice } from '../../model/purchase-total';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { toDecimal, type Money } from '../../money/money';

@@ -2,9 +2,10 @@ import { msg } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import { refuse, type CheckResult } from '../refusal';
 import type { ActionContext, Guard } from './action-context';
+import type { Entry } from './entry';
 import type { Correctable } from './entry-limits';
 import { requireComment, type EntryDays } from './input-checks';
-import { itemOf, type Entry } from './purchase';
+import { itemOf } from './purchase';
 
 export function newEntry({ actor, data }: ActionContext): Entry {
   return { id: data.newId(), recordedBy: actor.id, recordedAt: data.now, voidedAt: null };

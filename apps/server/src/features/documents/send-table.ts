@@ -2,9 +2,9 @@ import { pipeline, Readable } from 'node:stream';
 import { setImmediate as otherCalls } from 'node:timers/promises';
 import { guardFormula, type SheetFormat } from '@countersign/core';
 import type { Message } from '@countersign/messages';
-import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { ITEMS_PER_TURN } from '../../platform/event-loop-turns';
+import { downloadHeaders } from '../../platform/http/download';
 import { translatorFor, type Translator } from '../../platform/messages';
 
 /** A number may be a decimal such as `"80.00"`, and a date is `YYYY-MM-DD`. */
@@ -95,10 +95,6 @@ const FORMATS = {
 export async function sendTable<Row>(reply: FastifyReply, format: SheetFormat, table: Table<Row>): Promise<void> {
   const { write, type } = FORMATS[format];
   await reply
-    .headers({
-      'content-type': type,
-      'content-disposition': attachmentNamed(`${table.name}.${format}`),
-      'content-security-policy': "sandbox; default-src 'none'",
-    })
+    .headers(downloadHeaders(`${table.name}.${format}`, type))
     .send(await write(translatorFor(reply.request.caller), table));
 }
