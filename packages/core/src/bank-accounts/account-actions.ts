@@ -4,11 +4,11 @@ import { CURRENT_ACCOUNT_STATUSES, type BankAccount, type SupplierAccount } from
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type Refusal } from '../refusal';
 import type { AccountRefusalInput, SeenAccount, SupplierAccountInput } from './schemas';
-import { checkConfirmsAccounts, checkEntersAccounts, checkSecondPerson } from './two-people';
+import { checkMayConfirmBankAccounts, checkMayEnterBankAccounts, checkSecondPerson } from './two-people';
 
-// Nothing here brings an earlier account back. It may have been replaced because it was a fraud's.
+// Nothing here brings an earlier account back. It may have been replaced because it belonged to a fraudster.
 
-export interface AccountContext {
+export interface BankAccountContext {
   actor: Person;
   now: Instant;
   /** The supplier's newest account, whatever has become of it. */
@@ -30,7 +30,7 @@ export interface AccountResult {
 export const isCurrentAccount = ({ status }: Pick<SupplierAccount, 'status'>) =>
   CURRENT_ACCOUNT_STATUSES.some((each) => each === status);
 
-const currentOf = ({ latest }: AccountContext) => (latest && isCurrentAccount(latest) ? latest : undefined);
+const currentOf = ({ latest }: BankAccountContext) => (latest && isCurrentAccount(latest) ? latest : undefined);
 
 const unchanged = (account: SupplierAccount): AccountResult => ({ ok: true, account, changes: [] });
 
@@ -39,7 +39,7 @@ function changed(before: SupplierAccount, change: Partial<SupplierAccount>): Acc
   return { ok: true, account: after, changes: [{ before, after }] };
 }
 
-const ending = ({ actor, now }: AccountContext) => ({ endedById: actor.id, endedAt: now });
+const ending = ({ actor, now }: BankAccountContext) => ({ endedById: actor.id, endedAt: now });
 
 const changedMeanwhile = () => refuse('stale_version', { message: msg('bankAccount.changedMeanwhile') });
 
@@ -47,11 +47,11 @@ const hasSameDetails = (one: BankAccount, other: BankAccount) =>
   one.iban === other.iban && one.bic === other.bic && one.holder === other.holder;
 
 export function enterAccount(
-  context: AccountContext & { id: string; supplierId: string; ownIban: string | null },
+  context: BankAccountContext & { id: string; supplierId: string; ownIban: string | null },
   { iban, bic = null, holder, replacesId }: SupplierAccountInput,
 ): AccountResult | Refusal {
   const { actor, now, latest, id, supplierId, ownIban } = context;
-  const refusal = checkEntersAccounts(actor);
+  const refusal = checkMayEnterBankAccounts(actor);
   if (refusal) return refusal;
   const current = currentOf(context);
   if (current && hasSameDetails(current, { iban, bic, holder })) return unchanged(current);
@@ -81,16 +81,19 @@ export function enterAccount(
   return { ok: true, account, changes: [...replaced, { before: null, after: account }] };
 }
 
-function seenBy({ actor, latest }: AccountContext, { iban, accountId }: SeenAccount): SupplierAccount | Refusal {
-  const refusal = checkConfirmsAccounts(actor);
+function accountAsSeen(
+  { actor, latest }: BankAccountContext,
+  { iban, accountId }: SeenAccount,
+): SupplierAccount | Refusal {
+  const refusal = checkMayConfirmBankAccounts(actor);
   if (refusal) return refusal;
   if (!latest) return refuse('not_found');
   return latest.iban === iban && latest.id === (accountId ?? latest.id) ? latest : changedMeanwhile();
 }
 
-export function confirmAccount(context: AccountContext, seen: SeenAccount): AccountResult | Refusal {
+export function confirmAccount(context: BankAccountContext, seen: SeenAccount): AccountResult | Refusal {
   const { actor, now } = context;
-  const account = seenBy(context, seen);
+  const account = accountAsSeen(context, seen);
   if ('code' in account) return account;
   if (!isCurrentAccount(account)) return changedMeanwhile();
   const refusal = checkSecondPerson(actor, account);
@@ -100,8 +103,8 @@ export function confirmAccount(context: AccountContext, seen: SeenAccount): Acco
 }
 
 /** A refusal also counts if someone else has just confirmed the account, since it can only stop payments. */
-export function refuseAccount(context: AccountContext, input: AccountRefusalInput): AccountResult | Refusal {
-  const account = seenBy(context, input);
+export function refuseAccount(context: BankAccountContext, input: AccountRefusalInput): AccountResult | Refusal {
+  const account = accountAsSeen(context, input);
   if ('code' in account) return account;
   const refusal = checkSecondPerson(context.actor, account);
   if (refusal) return refusal;
@@ -111,9 +114,9 @@ export function refuseAccount(context: AccountContext, input: AccountRefusalInpu
 }
 
 /** One person is enough, since it can only stop payments. */
-export function removeAccount(context: AccountContext, accountId?: string): AccountResult | Refusal {
+export function removeAccount(context: BankAccountContext, accountId?: string): AccountResult | Refusal {
   const { actor, latest } = context;
-  const refusal = checkEntersAccounts(actor);
+  const refusal = checkMayEnterBankAccounts(actor);
   if (refusal) return refusal;
   if (!latest) return refuse('not_found');
   if (!isCurrentAccount(latest)) return unchanged(latest);

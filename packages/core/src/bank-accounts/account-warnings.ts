@@ -5,15 +5,15 @@ import type { SupplierAccountView } from './schemas';
 
 const MAX_NAMED = 3;
 
-interface Surroundings {
+interface OtherAccounts {
   /** All of the supplier's accounts, the oldest first. */
   history: readonly SupplierAccount[];
   /** The names of the other suppliers that have the same IBAN now. */
   sharedWith: readonly string[];
 }
 
-/** What whoever confirms a waiting account should know. One with no warning is a supplier's first, as after an import. */
-export function accountWarnings({ iban, status }: SupplierAccount, { history, sharedWith }: Surroundings): Message[] {
+/** The warnings for the person who confirms a waiting account. An account that follows a confirmed one always has some. */
+export function accountWarnings({ iban, status }: SupplierAccount, { history, sharedWith }: OtherAccounts): Message[] {
   if (status !== 'waiting') return [];
   const warnings: Message[] = [];
   const former = history.findLast(({ confirmedAt }) => confirmedAt !== null);

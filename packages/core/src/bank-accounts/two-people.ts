@@ -10,16 +10,16 @@ export const BANK_ACCOUNT_ROLES: readonly Role[] = ['admin', 'finance'];
 
 export const CONFIRMING_ROLES: readonly Role[] = [...BANK_ACCOUNT_ROLES, 'final_approver'];
 
-export const checkEntersAccounts = (person: PersonWithRoles) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
+export const checkMayEnterBankAccounts = (person: PersonWithRoles) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
 
-export const checkConfirmsAccounts = (person: PersonWithRoles) => checkHoldsAny(person, CONFIRMING_ROLES);
+export const checkMayConfirmBankAccounts = (person: PersonWithRoles) => checkHoldsAny(person, CONFIRMING_ROLES);
 
 export type EnteredBy = Pick<SupplierAccount, 'enteredByIds' | 'enteredByAdministrator'>;
 
 export function checkSecondPerson(person: Person, { enteredByIds, enteredByAdministrator }: EnteredBy): CheckResult {
   if (enteredByIds.includes(person.id)) return refuse('own_entry', { message: msg('bankAccount.ownEntry') });
   if (holds(person, 'admin')) return undefined;
-  if (enteredByAdministrator) return checkConfirmsAccounts(person);
+  if (enteredByAdministrator) return checkMayConfirmBankAccounts(person);
   return refuse('not_allowed', { message: msg('bankAccount.needsAdministrator') });
 }
 

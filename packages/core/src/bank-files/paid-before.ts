@@ -41,7 +41,7 @@ export function paidButNotRecorded({ payments, transferItems }: Purchase): numbe
   return Math.max(0, totalMinor(voided) - totalMinor(again));
 }
 
-function entersAgain(invoice: RecordedInvoice, paid: VoidedPaidInvoice): boolean {
+function isReentryOf(invoice: RecordedInvoice, paid: VoidedPaidInvoice): boolean {
   const isLater = invoice.recordedAt >= paid.voidedAt;
   const isHere = invoice.requestNumber === paid.requestNumber;
   if (!isLater && !isHere && invoice.shared && paid.shared) return false;
@@ -61,7 +61,7 @@ export function checkNotPaidBefore(
 ): CheckResult {
   const here = { ...invoice, requestNumber: purchase.number };
   const wasPaid = purchase.transferItems.some(({ invoiceId, status }) => invoiceId === invoice.id && status === 'paid');
-  const paid = wasPaid ? here : voided.find((each) => entersAgain(here, each));
+  const paid = wasPaid ? here : voided.find((each) => isReentryOf(here, each));
   if (!paid) return undefined;
   const { number, requestNumber } = paid;
   return refuse('paid_by_bank', { message: msg('bankFile.paidBefore', { number, requestNumber }) });

@@ -57,7 +57,7 @@ function whyByHand(payer: Payer, payee: TransferAccount, { minor, currency }: Mo
 const referenceOf = ({ paymentReference, account }: InvoiceToTransfer) =>
   structuredReference(paymentReference ?? '', account.iban);
 
-function textOf({ invoice: { number }, paymentReference }: InvoiceToTransfer): string {
+function remittanceTextOf({ invoice: { number }, paymentReference }: InvoiceToTransfer): string {
   if (!paymentReference) return number;
   return paymentReference.includes(number) ? paymentReference : `${number} ${paymentReference}`;
 }
@@ -80,7 +80,7 @@ export function planTransfers<Item extends InvoiceToTransfer>(
       const [first] = items;
       const { supplier, account } = first;
       const amount = totalSent(items, first.amount);
-      const texts = [...new Set(items.map(textOf))];
+      const texts = [...new Set(items.map(remittanceTextOf))];
       const byHand = whyByHand(payer, account, amount);
       return { supplier, account, amount, reference: referenceOf(first), texts, byHand, items };
     })

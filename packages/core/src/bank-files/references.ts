@@ -17,7 +17,7 @@ const isBelgian = (value: string) =>
 /** A Swiss account that takes only payments with a QR reference. */
 export const isQrIban = (iban: string) => /^(CH|LI)\d\d3[01]/.test(iban);
 
-/** A reference with wrong check digits is none, and travels as ordinary text. */
+/** Null if the check digits are wrong. The reference is then sent as ordinary text. */
 export function structuredReference(text: string, iban: string): StructuredReference | null {
   const value = text.replace(/\s/g, '').toUpperCase();
   if (isIso(value)) return { scheme: 'iso', value };

@@ -29,7 +29,7 @@ function checkRoomAfterVoiding(purchase: Purchase, data: RuleData, toSend: reado
   return refuse('paid_by_bank', { message: msg('bankFile.paymentVoided', { amount: { ...amount, minor } }) });
 }
 
-/** What a bank file pays on these invoices. One that may not go in keeps its whole request out. */
+/** What a bank file pays on these invoices. If one of them may not be paid, the whole request is refused. */
 export function invoicesToSend(
   { purchase, data }: Pick<ActionContext, 'purchase' | 'data'>,
   { version, invoiceIds, executeOn }: Omit<BankFilePayment, 'requestId'> & { executeOn: Day },
@@ -56,7 +56,7 @@ export const totalSent = (items: readonly { amount: Money }[], { currency }: Mon
   );
 
 /** What the timeline says of some of a purchase's invoices in a bank file. */
-export function aboutItems({ invoices }: Purchase, items: readonly TransferItem[]) {
+export function timelineDetailsOf({ invoices }: Purchase, items: readonly TransferItem[]) {
   const numbers = items.map(({ invoiceId }) => itemOf(invoices, invoiceId).number);
   return {
     subject: shortened(numbers.join(', '), 140),
@@ -94,7 +94,7 @@ export function sendToBank(
   return bankChange(
     context,
     actionResult(
-      { kind: 'sent_to_bank', ...aboutItems(purchase, items), bankFile, transferItems },
+      { kind: 'sent_to_bank', ...timelineDetailsOf(purchase, items), bankFile, transferItems },
       { transferItems: [...purchase.transferItems, ...items] },
     ),
   );

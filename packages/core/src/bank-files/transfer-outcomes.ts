@@ -8,7 +8,7 @@ import { notVoided } from '../model/entry';
 import type { TransferItem } from '../model/finance-records';
 import type { Purchase } from '../model/purchase';
 import type { TransferStatus } from '../model/vocabulary';
-import { aboutItems, bankChange, totalSent } from './send-to-bank';
+import { bankChange, timelineDetailsOf, totalSent } from './send-to-bank';
 
 /** What has become of a transfer. */
 export type TransferOutcome = { endToEndId: string } & (
@@ -29,7 +29,7 @@ function itemsWith({ transferItems }: Purchase, endToEndId: string, change: Part
   return transferItems.map((item) => (item.endToEndId === endToEndId ? { ...item, ...change } : item));
 }
 
-/** The money has left, so it is recorded whatever has come in between. */
+/** The money has left, so the payment is recorded even if the rules would refuse it by now. */
 function paid(
   context: ActionContext,
   items: TransferItem[],
@@ -55,7 +55,7 @@ function paid(
 }
 
 /**
- * The steps that a transfer's outcome takes on one of its purchases, in order. There are none if it is no news.
+ * The steps that a transfer's outcome takes on one of its purchases, in order. There are none if it is already recorded or cannot follow.
  * Money that came back, or never left after all, voids its payment, which opens the invoices again.
  */
 export function settleTransfer(context: ActionContext, outcome: TransferOutcome): Change[] {
@@ -70,7 +70,7 @@ export function settleTransfer(context: ActionContext, outcome: TransferOutcome)
   const unpaid = bankChange(
     context,
     actionResult(
-      { kind: `transfer_${outcome.status}`, ...aboutItems(purchase, items), endToEndId, comment },
+      { kind: `transfer_${outcome.status}`, ...timelineDetailsOf(purchase, items), endToEndId, comment },
       withLapsedDecisions(purchase, { transferItems: itemsWith(purchase, endToEndId, { status }) }),
     ),
   );

@@ -30,7 +30,7 @@ function likeness(one: BookingMarks, other: BookingMarks): number {
   return differing.some(isBinding) ? 0 : stated.length - differing.length;
 }
 
-/** The bookings that were accepted earlier. Two debits may be alike in all, so each accepted one stands for one booking. */
+/** The bookings that were accepted earlier. Two debits can be identical, so each accepted one matches only one booking. */
 export function acceptedAmong(bookings: readonly Booking[], accepted: readonly BookingMarks[]): Set<Booking> {
   const byKey = groupBy(accepted, keyOf);
   const pairs = bookings.flatMap((booking) => {

@@ -23,7 +23,7 @@ export interface Booking {
   endToEndId: string | null;
   /** Its own, or those of a batch's details that do not add up. */
   endToEndIds: string[];
-  /** The entry that it is or is part of. */
+  /** The statement's entry that holds it. */
   batch: { position: number; ids: string[]; count: number | null; ordered: Money[] };
   bankReference: string | null;
   /** The other party's name and account. */
@@ -62,7 +62,7 @@ function orderedAmounts(amount: Money, direction: Direction, movements: readonly
 }
 
 /** Each detail's amount and direction, if they add up to the entry with or without its charges. */
-function split({ stated, amount, direction }: AccountEntry) {
+function detailsThatAddUp({ stated, amount, direction }: AccountEntry) {
   const { currency } = amount;
   const parts = stated.details.flatMap((detail) => {
     const own = detail.amount.map((each) => moneyOf(each, currency)).find((each) => each?.currency === currency);
@@ -89,7 +89,7 @@ function otherParty(detail: StatedDetail | undefined, direction: Direction, acco
   return others.find(({ iban }) => iban) ?? { name: others.flatMap(({ name }) => name || []).join(', '), iban: null };
 }
 
-const idsOf = (ids: readonly (string | undefined)[]) => [
+const realIds = (ids: readonly (string | undefined)[]) => [
   ...new Set(ids.flatMap((id) => (id === undefined || /^NOT ?PROVIDED$/i.test(id) ? [] : id))),
 ];
 
@@ -100,7 +100,7 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
   const lone = details.length === 1 ? details : [];
   const batch = {
     position,
-    ids: idsOf([...batches, ...lone].flatMap(({ messageId, batchId }) => [messageId, batchId])),
+    ids: realIds([...batches, ...lone].flatMap(({ messageId, batchId }) => [messageId, batchId])),
     count: sumOf(batches.map(({ count }) => Number(count))) || null,
     ordered: orderedAmounts(entry.amount, entry.direction, [stated, ...lone]),
   };
@@ -124,9 +124,12 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
       bookedOn,
       amount,
       ordered,
-      endToEndId: idsOf([detail?.endToEndId])[0] ?? null,
-      endToEndIds: idsOf(own.map(({ endToEndId }) => endToEndId)),
-      batch: { ...batch, ids: idsOf([...batch.ids, ...own.flatMap(({ messageId, batchId }) => [messageId, batchId])]) },
+      endToEndId: realIds([detail?.endToEndId])[0] ?? null,
+      endToEndIds: realIds(own.map(({ endToEndId }) => endToEndId)),
+      batch: {
+        ...batch,
+        ids: realIds([...batch.ids, ...own.flatMap(({ messageId, batchId }) => [messageId, batchId])]),
+      },
       bankReference: (isWhole ? stated.bankReference : undefined) ?? detail?.bankReference ?? null,
       ...otherParty(detail, direction, account),
       text: shortened([...new Set(texts)].join(' ').replace(/\s+/g, ' '), LONGEST_TEXT),
@@ -137,7 +140,7 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
   }
 
   return (
-    split(entry)?.map(({ detail, amount, direction }) =>
+    detailsThatAddUp(entry)?.map(({ detail, amount, direction }) =>
       toBooking(direction, amount, orderedAmounts(amount, direction, [detail]), [detail]),
     ) ?? [toBooking(entry.direction, entry.amount, batch.ordered, details)]
   );
@@ -150,6 +153,7 @@ export function bookingsIn(statements: readonly Statement[]): Booking[] {
     .filter(({ direction, reversal, endToEndIds }) => direction === 'out' || reversal || endToEndIds.length > 0);
 }
 
-export const isPayment = ({ booked, direction, reversal }: Booking) => booked && direction === 'out' && !reversal;
+export const isMoneyPaid = ({ booked, direction, reversal }: Booking) => booked && direction === 'out' && !reversal;
 
-export const isReturn = ({ booked, direction, reversal }: Booking) => booked && direction === 'in' && reversal !== null;
+export const isMoneyReturned = ({ booked, direction, reversal }: Booking) =>
+  booked && direction === 'in' && reversal !== null;

@@ -45,7 +45,7 @@ export interface RecordsToMatch {
   transfers: readonly TransferToMatch[];
 }
 
-/** A record that a booking may be. */
+/** An invoice, a payment or a transfer that a booking may match. */
 export interface Candidate extends OfSupplier {
   record: { invoice: InvoiceToMatch } | { payment: PaymentToMatch } | { transfer: TransferToMatch };
   direction: Direction;

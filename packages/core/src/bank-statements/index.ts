@@ -1,5 +1,5 @@
 export * from './accepted-bookings';
-export { bookingsIn, isPayment, isReturn, type Booking } from './bookings';
+export { bookingsIn, isMoneyPaid, isMoneyReturned, type Booking } from './bookings';
 export { type InvoiceToMatch, type NamedInvoice, type PaymentToMatch, type TransferToMatch } from './candidates';
 export { ownIdFinder, type KnownTransfer } from './identify-transfers';
 export * from './prove-payments';

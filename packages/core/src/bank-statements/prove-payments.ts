@@ -3,7 +3,7 @@ import { canBecome } from '../bank-files/transfer-outcomes';
 import type { Day } from '../calendar';
 import { groupBy } from '../collections';
 import type { Money } from '../money/money';
-import { isPayment, isReturn, type Booking } from './bookings';
+import { isMoneyPaid, isMoneyReturned, type Booking } from './bookings';
 import {
   byFile,
   byPayee,
@@ -33,11 +33,11 @@ export interface ProvenTransfer {
 }
 
 export interface Proof {
-  /** The bookings that are a bank file's transfers, whether or not that is news. */
+  /** The bookings that are a bank file's transfers, even if they were recorded before. */
   matched: Set<Booking>;
   /** The bookings that a doubt is about. */
   doubted: Set<Booking>;
-  /** The transfers that a debit proves, whether or not that is news. */
+  /** The transfers that a debit proves, even if they were recorded before. */
   debitedIds: string[];
   /** The transfers that a statement debits for the first time. With these days, a later one can show a second debit. */
   firstDebits: { endToEndId: string; debitedOn: Day }[];
@@ -54,7 +54,7 @@ function doubtAbout(booking: Booking, { messageId: file, fromIban, supplier }: K
   if (!booking.booked) return { code: 'not_booked', message: msg('statement.notBooked', { file }) };
   if (!isSameAccount(booking.account, fromIban))
     return { code: 'other_payer', message: msg('statement.otherPayer', { file }) };
-  if (isPayment(booking) || isReturn(booking)) return undefined;
+  if (isMoneyPaid(booking) || isMoneyReturned(booking)) return undefined;
   const about = { supplier: supplier.name, booked: booking.amount };
   const message = booking.reversal ? msg('statement.reversingDebit', about) : msg('statement.plainCredit', about);
   return { code: 'unclear', message };
@@ -102,12 +102,12 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
 
   function identify(booking: Booking, { messageIds, transferIds }: ReturnType<typeof idsOf>): Identified | undefined {
     const [messageId] = messageIds;
-    if (!messageId) return isReturn(booking) ? byPayee(booking, known) : undefined;
+    if (!messageId) return isMoneyReturned(booking) ? byPayee(booking, known) : undefined;
     const named = transferIds.flatMap((id) => byId.get(id) ?? []);
     if (named.length > 0) return byTransferIds(booking, named, files.get(messageId) ?? []);
     const inFile = transferIds.length === 0 ? messageIds.flatMap((id) => files.get(id) ?? []).map(asNowKnown) : [];
     if (inFile.length > 0) return byFile(booking, inFile, booking.direction === 'out' ? debits : returns);
-    if (isPayment(booking)) alert('unknown_file', booking, { messageId }, booking.amount);
+    if (isMoneyPaid(booking)) alert('unknown_file', booking, { messageId }, booking.amount);
     return undefined;
   }
 
@@ -118,7 +118,7 @@ export function provePayments(bookings: readonly Booking[], known: readonly Know
     if (doubt) {
       doubted.add(booking);
       doubts.push({ ...doubt, transfers, fileId: first.fileId });
-      if (!isPayment(booking)) return;
+      if (!isMoneyPaid(booking)) return;
       if (identified.doubt?.code === 'other_payee') alert('other_payee', booking, first, booking.amount);
       else if (transfers.every(wasCalledOff)) alert('cancelled_file', booking, first, booking.amount);
       return;

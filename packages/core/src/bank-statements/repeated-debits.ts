@@ -9,7 +9,7 @@ export interface Debit {
 }
 
 /** On one day, a statement may show both a file's sum and its transfers. */
-const isSameMoney = (one: Debit, other: Debit) =>
+const isSameDebit = (one: Debit, other: Debit) =>
   one.booking.batch.position === other.booking.batch.position ||
   (one.booking.bookedOn === other.booking.bookedOn && one.asBatch !== other.asBatch);
 
@@ -21,7 +21,7 @@ const isSameMoney = (one: Debit, other: Debit) =>
 export function debitDays({ debitedOn }: KnownTransfer, debits: readonly Debit[], othersAwaited: boolean): Day[] {
   const distinct: Debit[] = [];
   for (const debit of debits)
-    if (debit.booking.onStatement && !distinct.some((each) => isSameMoney(each, debit))) distinct.push(debit);
+    if (debit.booking.onStatement && !distinct.some((each) => isSameDebit(each, debit))) distinct.push(debit);
   const days = distinct.map(({ booking }) => booking.bookedOn);
   const isCertain = !othersAwaited || distinct.some(({ asBatch }) => !asBatch);
   if (debitedOn !== null && isCertain && !days.includes(debitedOn)) days.push(debitedOn);

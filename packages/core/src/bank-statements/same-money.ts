@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
 import { totalMinor } from '../money/money';
 import type { StatedDetail } from './stated-statement';
-import type { Entry, Statement } from './statements';
+import type { Statement, StatementEntry } from './statements';
 
-export interface AccountEntry extends Entry {
+export interface AccountEntry extends StatementEntry {
   statement: Statement;
   /** A camt.053 shows it, whichever file it was taken from. */
   onStatement: boolean;
@@ -14,13 +14,14 @@ const keyOf = ({ statement, direction, booked, bookedOn, amount }: AccountEntry,
 
 const differ = (one?: string, other?: string) => one !== undefined && other !== undefined && one !== other;
 
-const saysTheSame = (one: Entry, other: Entry) => JSON.stringify(one.stated) === JSON.stringify(other.stated);
+const saysTheSame = (one: StatementEntry, other: StatementEntry) =>
+  JSON.stringify(one.stated) === JSON.stringify(other.stated);
 
-const sharesReference = ({ stated: { bankReference } }: Entry, other: Entry) =>
+const sharesReference = ({ stated: { bankReference } }: StatementEntry, other: StatementEntry) =>
   bankReference !== undefined && bankReference === other.stated.bankReference;
 
 /** For two entries of different statements, with the same account, day and amount. */
-function isSameMoney(one: AccountEntry, other: AccountEntry): boolean {
+function isSameMovement(one: AccountEntry, other: AccountEntry): boolean {
   const [first, second] = [one.statement, other.statement];
   if (first.source === second.source)
     return (
@@ -48,11 +49,8 @@ function withoutListedSums(entries: readonly AccountEntry[]): AccountEntry[] {
   const listed = new Map(
     [...groupBy(notified, ({ statement }) => statement).values()]
       .flatMap((ofOne) => [...groupBy(ofOne, (entry) => keyOf(entry, 0)).values()])
-      .flatMap((parts) => {
-        const [first, second] = parts;
-        const minor = totalMinor(parts);
-        return first && second ? [[keyOf(first, minor), parts] as const] : [];
-      }),
+      .filter((parts) => parts.length > 1)
+      .map((parts) => [keyOf(parts[0], totalMinor(parts)), parts] as const),
   );
   const isSum = ({ statement, stated, direction }: AccountEntry) =>
     statement.source === 'camt053' &&
@@ -76,7 +74,7 @@ export function distinctEntries(statements: readonly Statement[]): AccountEntry[
       const key = keyOf(entry);
       const alike = unpaired.get(key) ?? new Set(earlier.get(key));
       unpaired.set(key, alike);
-      const same = [...alike].find((other) => isSameMoney(other, entry));
+      const same = [...alike].find((other) => isSameMovement(other, entry));
       if (!same) added.push(entry);
       else {
         alike.delete(same);

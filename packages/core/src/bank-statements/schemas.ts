@@ -14,7 +14,7 @@ const MatchReason = z.enum(['iban', 'name', 'number']);
 export type MatchReason = z.infer<typeof MatchReason>;
 
 const Invoices = z.array(z.object({ id: z.string(), number: z.string(), request: NumberedRequest }));
-const Finding = z.object({ code: z.string(), message: z.string() });
+const CodedMessage = z.object({ code: z.string(), message: z.string() });
 
 const BankSuggestion = AmountSchema.extend({
   token: z.string().describe('Send it to accept the suggestion, which is stored nowhere.'),
@@ -54,11 +54,11 @@ export const BankStatementResult = z.object({
     )
     .describe('The transfers whose money came back. Their invoices are open again.'),
   doubts: z
-    .array(Finding.extend({ fileId: z.string() }))
+    .array(CodedMessage.extend({ fileId: z.string() }))
     .describe('What the statement says of a bank file and does not prove.'),
-  alerts: z.array(Finding).describe('Debits under the company’s ids that should not have been made.'),
+  alerts: z.array(CodedMessage).describe('Debits under the company’s ids that should not have been made.'),
   suggestions: z.array(BankSuggestion),
-  warnings: z.array(Finding).describe('About the statement itself, such as `other_account`.'),
+  warnings: z.array(CodedMessage).describe('About the statement itself, such as `other_account`.'),
 });
 export type BankStatementResult = z.infer<typeof BankStatementResult>;
 

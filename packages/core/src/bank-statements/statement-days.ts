@@ -3,7 +3,7 @@ import type { Booking } from './bookings';
 import { DAYS_APART } from './candidates';
 import { RETURNS_WITHIN_DAYS } from './identify-transfers';
 
-/** The days of the payments that these bookings may be or undo. */
+/** The days to search for payments that these bookings may match or undo. */
 export function daysToSearch(bookings: readonly Booking[]): { from: Day; to: Day } | undefined {
   const days = bookings.map(({ bookedOn }) => bookedOn).sort();
   const [first, last] = [days[0], days.at(-1)];

@@ -6,7 +6,7 @@ import type { StatedAmount, StatedEntry, StatedFile, StatedMessage, StatedStatem
 
 export type Direction = 'out' | 'in';
 
-export interface Entry {
+export interface StatementEntry {
   direction: Direction;
   /** Otherwise the bank has only announced it. */
   booked: boolean;
@@ -24,7 +24,7 @@ export interface Statement {
   isLastPage: boolean;
   /** Its opening balance and its entries do not give its closing balance. */
   isUnbalanced: boolean;
-  entries: Entry[];
+  entries: StatementEntry[];
   /** How many entries lack an amount, a direction or a day that can be read. */
   unreadable: number;
 }
@@ -42,7 +42,7 @@ export function moneyOf({ value = '', currency }: StatedAmount = {}, usual = '')
 }
 
 /** The day as the bank wrote it, whatever time and zone follow. */
-function dayOf(text = ''): Day | undefined {
+function bankDayOf(text = ''): Day | undefined {
   const day = text.slice(0, 10);
   const time = /^\d{4}-\d\d-\d\d$/.test(day) ? Date.parse(day) : NaN;
   return !Number.isNaN(time) && new Date(time).toISOString().startsWith(day) ? day : undefined;
@@ -56,7 +56,7 @@ export function isSameAccount(stated: string, iban: string): boolean {
 
 const signed = (direction: Direction | undefined, { minor }: Money) => (direction === 'out' ? -minor : minor);
 
-function isUnbalanced({ balances, currency }: StatedStatement, entries: readonly Entry[]): boolean {
+function isUnbalanced({ balances, currency }: StatedStatement, entries: readonly StatementEntry[]): boolean {
   const [opening, closing] = [['OPBD', 'PRCD'], ['CLBD']].map((types) => {
     const balance = balances.find(({ type = '' }) => types.includes(type));
     const amount = moneyOf(balance, currency);
@@ -68,12 +68,12 @@ function isUnbalanced({ balances, currency }: StatedStatement, entries: readonly
 }
 
 function toStatement(source: Statement['source'], message: StatedMessage, statement: StatedStatement): Statement {
-  const createdOn = dayOf(statement.createdAt ?? message.createdAt);
-  const entries = statement.entries.flatMap((stated): Entry | [] => {
+  const createdOn = bankDayOf(statement.createdAt ?? message.createdAt);
+  const entries = statement.entries.flatMap((stated): StatementEntry | [] => {
     const direction = directionOf(stated);
     const amount = moneyOf(stated.amount[0], statement.currency);
     const day = stated.bookedOn ?? stated.valueOn;
-    const bookedOn = day === undefined ? createdOn : dayOf(day);
+    const bookedOn = day === undefined ? createdOn : bankDayOf(day);
     if (!direction || !amount || !bookedOn) return [];
     return { direction, booked: stated.status?.toUpperCase() === 'BOOK', bookedOn, amount, stated };
   });

@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar';
 import { groupBy, sumBy } from '../collections';
 import { isSameAmount, totalMinor, type Money } from '../money/money';
-import { isPayment, isReturn, type Booking } from './bookings';
+import { isMoneyPaid, isMoneyReturned, type Booking } from './bookings';
 import { candidatesOf, DAYS_APART, type Candidate, type RecordsToMatch } from './candidates';
 import { bookingKeys, recordKeys } from './match-keys';
 import type { BankSuggestion, MatchReason } from './schemas';
@@ -137,7 +137,7 @@ function rankOf({ booking, parts, reasons }: Match): number[] {
 
 /** A debit that came back within these bookings paid nothing, and its return undoes nothing that is recorded. */
 function withoutUndone(matches: Match[], bookings: readonly Booking[]): Match[] {
-  const returns = new Set(bookings.filter(isReturn));
+  const returns = new Set(bookings.filter(isMoneyReturned));
   const undoes = (back: Booking, debit: Booking) =>
     back.bookedOn >= debit.bookedOn &&
     back.ordered.some((amount) => isSameAmount(amount, debit.amount)) &&
@@ -168,7 +168,7 @@ export function suggestMatches(
   );
   const [hitsOf, filesOf] = [hitFinder(candidates), fileFinder(candidates)];
   const ranked = bookings
-    .filter((booking) => isPayment(booking) || isReturn(booking))
+    .filter((booking) => isMoneyPaid(booking) || isMoneyReturned(booking))
     .flatMap((booking) => [...matchesFor(booking, hitsOf(booking)), ...filesOf(booking)])
     .map((match) => ({ match, rank: rankOf(match) }))
     .sort((one, other) => one.rank.map((value, index) => value - (other.rank[index] ?? 0)).find(Boolean) ?? 0);

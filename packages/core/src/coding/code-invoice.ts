@@ -25,7 +25,7 @@ export interface CodingContent extends Pick<CodingClues, 'statedRates' | 'ofSupp
 
 type NewInvoice = InvoiceAmounts & Pick<Invoice, 'creditsInvoiceId'>;
 
-const asRecorded = (rows: readonly CodingRow[], { data }: ActionContext): Coding[] => [
+const initialCodings = (rows: readonly CodingRow[], { data }: ActionContext): Coding[] => [
   { rows, codedAt: data.now, correctedOn: null },
 ];
 
@@ -49,17 +49,17 @@ export function firstCoding(context: ActionContext, invoice: NewInvoice, content
   const { data } = context;
   if (content.coding) {
     const rows = enteredRows(content.coding, invoice, data);
-    return Array.isArray(rows) ? asRecorded(rows, context) : rows;
+    return Array.isArray(rows) ? initialCodings(rows, context) : rows;
   }
   return (
     checkLedgerAccount('ledgerAccountId', content.ledgerAccountId, data) ??
-    (codesInvoices(data) ? asRecorded(proposedRowsFor(context, invoice, content), context) : [])
+    (codesInvoices(data) ? initialCodings(proposedRowsFor(context, invoice, content), context) : [])
   );
 }
 
 /** The `codings` of the credit that records a discount on `invoice`. */
 export const discountCoding = (context: ActionContext, invoice: Invoice, discount: InvoiceAmounts): Coding[] =>
-  invoice.codings.length > 0 ? asRecorded(rowsFollowing(codingRowsOf(invoice), discount), context) : [];
+  invoice.codings.length > 0 ? initialCodings(rowsFollowing(codingRowsOf(invoice), discount), context) : [];
 
 export const canBeRecoded: Guard = (context) => {
   if (!codesInvoices(context.data)) return refuse('not_allowed', { message: msg('coding.noAccounts') });

@@ -16,7 +16,7 @@ export interface StatedRate {
 export const isCodeFor = (code: TaxCode, { rate, reverseCharge }: StatedRate) =>
   code.reverseCharge === reverseCharge && (reverseCharge || Number(code.rate) === Number(rate));
 
-/** All that rows can be filled from. */
+/** The sources from which an invoice's rows are proposed. */
 export interface CodingClues {
   /** The account that a person chose for the whole invoice. */
   chosenAccountId?: string | null;
@@ -32,7 +32,7 @@ export interface CodingClues {
 }
 
 /** A part of the invoice before it has an account. Only the proportions of the weights count. */
-interface Part {
+interface TaxCodeShare {
   taxCodeId: string | null;
   weight: number;
 }
@@ -55,13 +55,13 @@ function accountFor(taxCodeId: string | null, clues: CodingClues, { ledgerAccoun
 }
 
 /** The ways to divide the invoice among tax codes, the likeliest first. */
-function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: CodingLists): Generator<Part[]> {
+function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: CodingLists): Generator<TaxCodeShare[]> {
   const { credited, ofOrder, ofSupplier, statedRates = [] } = clues;
   const active = activeTaxCodes(lists);
   const used = [credited, ofOrder, ofSupplier]
     .flatMap((rows) => largestFirst(rows))
     .flatMap(({ taxCodeId }) => active.find(({ id }) => id === taxCodeId) ?? []);
-  /** Between codes that fit equally and that this supplier has not had, a guess could misstate the tax return. */
+  /** If several codes fit and this supplier has had none of them, it picks none. A guess could misstate the tax return. */
   function codeThat(fits: (code: TaxCode) => boolean): string | null {
     const [only, another] = active.filter(fits);
     return (used.find(fits) ?? (another ? undefined : only))?.id ?? null;
@@ -84,7 +84,7 @@ function* waysToDivide(invoice: InvoiceAmounts, clues: CodingClues, lists: Codin
   else if (statedRates.length === 0 && used[0]) yield [{ taxCodeId: used[0].id, weight: 1 }];
 }
 
-function joinedByCode(parts: readonly Part[]): Part[] {
+function joinedByCode(parts: readonly TaxCodeShare[]): TaxCodeShare[] {
   const weights = new Map<string | null, number>();
   for (const { taxCodeId, weight } of parts) weights.set(taxCodeId, (weights.get(taxCodeId) ?? 0) + weight);
   return Array.from(weights, ([taxCodeId, weight]) => ({ taxCodeId, weight }));

@@ -60,7 +60,7 @@ export interface JournalCompany extends CodingLists {
 }
 
 /** What is debited to an account. Below 0, it is credited. */
-interface Part {
+interface AccountDebit {
   account: string;
   minor: number;
   taxCode?: string;
@@ -68,20 +68,24 @@ interface Part {
   against?: string;
 }
 
-const fixed = (name: FixedAccount, { fixedAccounts, t }: JournalCompany) =>
+const fixedAccount = (name: FixedAccount, { fixedAccounts, t }: JournalCompany) =>
   fixedAccounts[name] || t(msg(`ledger.account.${name}`));
 
-function invoiceParts(invoice: LedgerInvoice, coding: number, company: JournalCompany): Part[] {
+function invoiceParts(invoice: LedgerInvoice, coding: number, company: JournalCompany): AccountDebit[] {
   return (codingsOf(invoice)[coding]?.rows ?? []).flatMap(({ ledgerAccountId, taxCodeId, amount, tax }) => {
     const { code: taxCode, taxAccount = '', reverseCharge, rate = '0' } = company.taxCodes.get(taxCodeId ?? '') ?? {};
-    const coded = company.ledgerAccounts.get(ledgerAccountId ?? '')?.code ?? fixed('expenses', company);
-    const inputTax = taxAccount || fixed('inputTax', company);
+    const coded = company.ledgerAccounts.get(ledgerAccountId ?? '')?.code ?? fixedAccount('expenses', company);
+    const inputTax = taxAccount || fixedAccount('inputTax', company);
     // A row that has tax was coded before its code was changed to a reverse charge.
     const owed = reverseCharge && tax.minor === 0 ? scale(amount, new Big(rate).div(100)).minor : 0;
     return [
-      { account: invoice.paymentId ? fixed('discounts', company) : coded, minor: amount.minor - tax.minor, taxCode },
+      {
+        account: invoice.paymentId ? fixedAccount('discounts', company) : coded,
+        minor: amount.minor - tax.minor,
+        taxCode,
+      },
       { account: inputTax, minor: tax.minor, taxCode },
-      { account: inputTax, minor: owed, taxCode, against: fixed('reverseCharge', company) },
+      { account: inputTax, minor: owed, taxCode, against: fixedAccount('reverseCharge', company) },
     ];
   });
 }
@@ -90,9 +94,9 @@ function invoiceParts(invoice: LedgerInvoice, coding: number, company: JournalCo
 const cameWith = (payment: LedgerPayment, { id, recordedAt }: LedgerInvoice) =>
   payment.reference === '' && payment.recordedAt === recordedAt && payment.invoiceIds.includes(id);
 
-function paymentParts(payment: LedgerPayment, { invoices }: JournalPurchase, company: JournalCompany): Part[] {
+function paymentParts(payment: LedgerPayment, { invoices }: JournalPurchase, company: JournalCompany): AccountDebit[] {
   const paidFrom = invoices.some((invoice) => cameWith(payment, invoice)) ? 'card' : 'bank';
-  return [{ account: fixed(paidFrom, company), minor: -payment.amount.minor }];
+  return [{ account: fixedAccount(paidFrom, company), minor: -payment.amount.minor }];
 }
 
 function kindOf(entry: MoneyEntry): JournalEntry['kind'] {

@@ -5,7 +5,7 @@ import { CurrencyParameter, RateInput } from '../administration/exchange-rate-sc
 import { checkAdministrator } from '../administration/person-changes';
 import { MAX_REVIEW_RULES } from '../administration/review-rule-schemas';
 import { UserInput } from '../administration/user-schemas';
-import { checkEntersAccounts } from '../bank-accounts/two-people';
+import { checkMayEnterBankAccounts } from '../bank-accounts/two-people';
 import { checkMayKeepCodingLists } from '../coding/access';
 import { LedgerAccountInput, MAX_LEDGER_ACCOUNTS, MAX_TAX_CODES, TaxCodeInput } from '../coding/schemas';
 import { MAX_LINES } from '../model/action-inputs';
@@ -40,7 +40,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export const MAX_IMPORT_ROWS = 50_000;
 
 export function checkImporter(person: Person, kind: ImportKind): CheckResult {
-  if (kind === 'bank-accounts') return checkEntersAccounts(person);
+  if (kind === 'bank-accounts') return checkMayEnterBankAccounts(person);
   if (isCodingKind(kind)) return checkMayKeepCodingLists(person);
   if (kind !== 'lines') return checkAdministrator(person);
   return holds(person, 'requester') ? undefined : refuse('not_allowed');

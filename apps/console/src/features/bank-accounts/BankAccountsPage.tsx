@@ -1,7 +1,7 @@
 import {
   BANK_ACCOUNT_ROLES,
   BankAccountQuery,
-  checkEntersAccounts,
+  checkMayEnterBankAccounts,
   CURRENT_ACCOUNT_STATUSES,
   isRoutineAccount,
   mayRead,
@@ -151,7 +151,7 @@ export function BankAccountsPage() {
         back={seesAll ? { to: '/suppliers', label: t('supplierPage.allSuppliers') } : undefined}
       >
         {seesAll && <ExportButton name="bank-accounts" filters={{ q }} label={t('bankAccounts.exportConfirmed')} />}
-        {!checkEntersAccounts(me) && (
+        {!checkMayEnterBankAccounts(me) && (
           <Button
             component={Link}
             to="/bank-accounts/import"

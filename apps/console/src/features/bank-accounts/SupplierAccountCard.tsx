@@ -1,4 +1,4 @@
-import { checkEntersAccounts, type Named, type SupplierAccountView } from '@countersign/core';
+import { checkMayEnterBankAccounts, type Named, type SupplierAccountView } from '@countersign/core';
 import { Box, Divider, Group, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -63,7 +63,7 @@ function Account({
 
 /** Renders nothing in a company that has never entered an account. */
 export function SupplierAccountCard({ supplier }: { supplier: Named }) {
-  const mayEnter = !checkEntersAccounts(useMe());
+  const mayEnter = !checkMayEnterBankAccounts(useMe());
   const inUse = useAccountSummary()?.inUse === true;
   const query = useQuery({ ...supplierAccountsQuery(supplier.id), enabled: inUse });
   const [entering, setEntering] = useState(false);

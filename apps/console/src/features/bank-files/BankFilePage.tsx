@@ -23,7 +23,7 @@ import { ReasonDrawer } from './ReasonDrawer';
 import { downloadFile } from './download-file';
 import { useBankFile } from './queries';
 import { returnColumn, transferColumns } from './transfer-columns';
-import { BankBadge, LeftOut } from './transfer-parts';
+import { BankBadge, LeftOutBanner } from './transfer-parts';
 
 const isAtBank = ({ status }: BankTransfer) => status === 'sent';
 
@@ -50,7 +50,7 @@ function Progress({ file }: { file: BankFile }) {
         {inFile && t(file.downloadedAt ? 'bankPage.next.upload' : 'bankPage.next.download')}{' '}
         {byHand > 0 && t('bankPage.next.byHand', { count: byHand })} {t('bankPage.next.confirm')}
       </Banner>
-      <LeftOut refused={file.refused} />
+      <LeftOutBanner refused={file.refused} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
-import { invoiceNumbers, totalOf } from './transfer-parts';
+import { formatTotals, invoiceNumbers } from './transfer-parts';
 import { useRecordOnce } from './useRecordOnce';
 
 export function ConfirmFileDrawer({ file, onClose }: { file: BankFile; onClose: () => void }) {
@@ -30,7 +30,7 @@ export function ConfirmFileDrawer({ file, onClose }: { file: BankFile; onClose: 
   return (
     <FormDrawer
       title={t('bankPage.confirm.title')}
-      subtitle={paid.length > 0 && t('bankPage.confirm.subtitle', { count: paid.length, amounts: totalOf(paid) })}
+      subtitle={paid.length > 0 && t('bankPage.confirm.subtitle', { count: paid.length, amounts: formatTotals(paid) })}
       icon={mdiBankCheck}
       form={form}
       submitLabel={t('bankPage.confirm.submit')}

@@ -23,11 +23,18 @@ import { t } from '../../ui/messages';
 import { Loaded, RowsSkeleton } from '../../ui/states';
 import { toastFailure } from '../../ui/toast';
 import { downloadFile } from './download-file';
-import { Account, discountNote, invoiceNumbers, LeftOut, totalOf, TransferNotes } from './transfer-parts';
+import {
+  discountNote,
+  formatTotals,
+  invoiceNumbers,
+  LeftOutBanner,
+  PayeeAccount,
+  TransferNotes,
+} from './transfer-parts';
 
 const Execution = BankFileInput.pick({ executeOn: true });
 
-const concern = ({ refundsDue, newAccount, byHand }: ProposedTransfer) =>
+const needForAttention = ({ refundsDue, newAccount, byHand }: ProposedTransfer) =>
   Number(refundsDue.length > 0) * 4 + Number(newAccount) * 2 + Number(byHand !== null);
 
 function Transfers({ transfers }: { transfers: ProposedTransfer[] }) {
@@ -36,14 +43,14 @@ function Transfers({ transfers }: { transfers: ProposedTransfer[] }) {
     <Stack gap={12}>
       {byHand > 0 && <Banner>{t('bankPage.make.byHand', { count: byHand })}</Banner>}
       {transfers
-        .toSorted((one, other) => concern(other) - concern(one))
+        .toSorted((one, other) => needForAttention(other) - needForAttention(one))
         .map((transfer) => (
           <Stack key={transfer.invoices[0]?.id} gap={12}>
             <Divider color="var(--cs-line)" />
             <Group wrap="nowrap" align="flex-start" fz="sm">
               <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
                 <TwoLines main={<b>{transfer.supplier.name}</b>} below={invoiceNumbers(transfer)} />
-                <Account transfer={transfer} />
+                <PayeeAccount transfer={transfer} />
                 <TransferNotes transfer={transfer} />
               </Box>
               <Box ta="right" maw={130}>
@@ -100,7 +107,7 @@ export function MakeFileDrawer({ invoices, onMade, onClose }: Props) {
   const summary = t('bankPage.make.summary', {
     invoices: t('invoicesPage.count', { count: transfers.flatMap((transfer) => transfer.invoices).length }),
     transfers: t('bankPage.transferCount', { count: transfers.length }),
-    amounts: totalOf(transfers),
+    amounts: formatTotals(transfers),
   });
 
   return (
@@ -122,7 +129,7 @@ export function MakeFileDrawer({ invoices, onMade, onClose }: Props) {
       <Loaded query={preview} skeleton={<RowsSkeleton rows={3} />}>
         {({ refused }) => (
           <Stack gap={12}>
-            <LeftOut refused={refused} />
+            <LeftOutBanner refused={refused} />
             <Transfers transfers={transfers} />
           </Stack>
         )}

@@ -16,7 +16,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Both open invoices again, so both ask why. */
+/** Cancels a file or marks a transfer as returned. Both reopen invoices, so both ask for a reason. */
 export function ReasonDrawer({ file, transfer, onClose }: Props) {
   const step = transfer ? 'return' : 'cancel';
   const record = useRecordOnce(t(`bankPage.${step}.done`), onClose);

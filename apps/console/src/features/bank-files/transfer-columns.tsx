@@ -7,7 +7,7 @@ import { TwoLines } from '../../ui/TwoLines';
 import { formatDay, formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { requestUrl } from '../requests/links';
-import { Account, BankBadge, discountNote, TransferNotes } from './transfer-parts';
+import { BankBadge, discountNote, PayeeAccount, TransferNotes } from './transfer-parts';
 
 function Invoices({ transfer: { invoices, reference, byHand } }: { transfer: BankTransfer }) {
   // Whoever enters a transfer by hand needs it in any case.
@@ -43,7 +43,7 @@ export const transferColumns = (): Column<BankTransfer>[] => [
     cell: (transfer) => (
       <>
         <b>{transfer.supplier.name}</b>
-        <Account transfer={transfer} />
+        <PayeeAccount transfer={transfer} />
         <TransferNotes transfer={transfer} />
       </>
     ),

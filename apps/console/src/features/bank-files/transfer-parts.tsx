@@ -28,7 +28,7 @@ export const BankBadge = ({ status }: { status: BankFileStatus | TransferStatus 
   <Badge label={t(`bankPage.status.${status}`)} {...STATUS_STYLES[status]} />
 );
 
-export const totalOf = (transfers: readonly ProposedTransfer[]) => formatAmounts(totalsPerCurrency(transfers));
+export const formatTotals = (transfers: readonly ProposedTransfer[]) => formatAmounts(totalsPerCurrency(transfers));
 
 export const invoiceNumbers = ({ invoices }: ProposedTransfer) =>
   t('common.commaList', { items: firstFew([...new Set(invoices.map(({ number }) => number))]) });
@@ -39,7 +39,7 @@ export function discountNote({ invoices, currency }: ProposedTransfer): string |
   return discount && t('bankPage.afterDiscount', { discount });
 }
 
-export function Account({ transfer: { iban, bic, holder, supplier } }: { transfer: ProposedTransfer }) {
+export function PayeeAccount({ transfer: { iban, bic, holder, supplier } }: { transfer: ProposedTransfer }) {
   return (
     <Text size="xs" c="dimmed">
       {holder !== supplier.name && <div>{holder}</div>}
@@ -79,7 +79,7 @@ export function TransferNotes({ transfer }: { transfer: ProposedTransfer & Parti
 }
 
 /** Requests that were left out for the same reason share a line. */
-export function LeftOut({ refused }: Pick<BankFile, 'refused'>) {
+export function LeftOutBanner({ refused }: Pick<BankFile, 'refused'>) {
   if (refused.length === 0) return null;
   const heading = t('bankPage.leftOut', { count: refused.length });
   const numbersFor = (reason: string) =>

@@ -13,7 +13,7 @@ import { STATEMENTS_PATH, useBankAlerts } from './queries';
 
 const MOST_ON_OTHER_PAGES = 2;
 
-const linkTo = (to: string, words: ReactNode) => (
+const bannerLink = (to: string, words: ReactNode) => (
   <Anchor key={to} component={Link} to={to} inherit c="inherit" underline="always">
     {words}
   </Anchor>
@@ -41,17 +41,17 @@ export function BankAlertBanners() {
           }
         >
           <b>{alert.message}</b>{' '}
-          {alert.fileId && linkTo(bankFilePath({ id: alert.fileId }), t('statementsPage.openFile'))}
+          {alert.fileId && bannerLink(bankFilePath({ id: alert.fileId }), t('statementsPage.openFile'))}
           {alert.alsoIn.map((file) => (
             <div key={file.id}>
-              {t.parts('statementsPage.alert.alsoIn', { file: linkTo(bankFilePath(file), file.messageId) })}
+              {t.parts('statementsPage.alert.alsoIn', { file: bannerLink(bankFilePath(file), file.messageId) })}
             </div>
           ))}
         </Banner>
       ))}
       {open.length > shown.length && (
         <Banner tone="red">
-          {linkTo(STATEMENTS_PATH, t('statementsPage.alert.more', { count: open.length - shown.length }))}
+          {bannerLink(STATEMENTS_PATH, t('statementsPage.alert.more', { count: open.length - shown.length }))}
         </Banner>
       )}
       {resolving && (

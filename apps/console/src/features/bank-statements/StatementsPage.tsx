@@ -12,9 +12,9 @@ import { EmptyState } from '../../ui/states';
 import { BankHeader } from '../bank-files/BankHeader';
 import { StatementOutcome } from './StatementOutcome';
 import { useBankAlerts } from './queries';
-import { readStatements, useReadings } from './useReadings';
+import { uploadStatements, useReadings } from './useReadings';
 
-function ReadStatements() {
+function StatementUpload() {
   const { results, problems, waiting, accepted } = useReadings();
   const [reading] = waiting;
   const done = results.length + problems.length;
@@ -24,7 +24,7 @@ function ReadStatements() {
         title={t('statementsPage.drop')}
         hint={t('statementsPage.formats')}
         accept=".xml,.zip,.c53,.c54"
-        add={readStatements}
+        add={uploadStatements}
         progress={
           reading
             ? {
@@ -79,7 +79,7 @@ export function StatementsPage() {
           </EmptyState>
         </Card>
       ) : (
-        <ReadStatements />
+        <StatementUpload />
       )}
       <EarlierAlerts />
     </>

@@ -42,7 +42,7 @@ async function readWaiting(): Promise<void> {
   await refreshAll();
 }
 
-export function readStatements(files: File[]): void {
+export function uploadStatements(files: File[]): void {
   if (current()?.waiting.length) update(({ waiting }) => ({ waiting: [...waiting, ...files] }));
   else if (files.length > 0) {
     // Banks name their files by day and number.

@@ -5,7 +5,7 @@ import { t } from '../../ui/messages';
 import { useAction } from '../../ui/useAction';
 import type { Ticks } from './useTicks';
 
-async function listed(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
+async function fetchInvoicesToTick(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
   const invoices: OpenInvoice[] = [];
   let cursor: string | undefined;
   do {
@@ -18,7 +18,7 @@ async function listed(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
 
 /** Ticks what may be paid on all pages of the list. */
 export function TickAllButton({ filter, total, ticks }: { filter: OpenInvoiceFilter; total: number; ticks: Ticks }) {
-  const { run, busy } = useAction(async () => ticks.set(await listed(filter), true));
+  const { run, busy } = useAction(async () => ticks.set(await fetchInvoicesToTick(filter), true));
   return (
     <Button variant="default" loading={busy} onClick={run}>
       {total > MAX_REQUESTS_TO_PAY

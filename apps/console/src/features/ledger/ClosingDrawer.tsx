@@ -56,7 +56,7 @@ function Balances(props: BalancesProps) {
   );
 }
 
-function Unrecorded({ through }: ThroughInput) {
+function UnrecordedBanners({ through }: ThroughInput) {
   const { data } = useQuery({ queryKey: ['unrecorded', through], queryFn: () => api.ledger.unrecorded({ through }) });
   return (['incomingInvoices', 'bankFiles'] as const).map((kind) => {
     const count = data?.[kind] ?? 0;
@@ -77,7 +77,7 @@ const confirmClosing = (through: Day, currency: string) =>
       <Stack gap={16}>
         <Text>{t('ledgerPage.closing.confirmBody')}</Text>
         <Balances asOf={through} currency={currency} />
-        <Unrecorded through={through} />
+        <UnrecordedBanners through={through} />
       </Stack>
     ),
     confirmLabel: t('ledgerPage.closing.confirm'),
@@ -116,7 +116,7 @@ export function ClosingDrawer({ monthEnds, onClose }: { monthEnds: Day[]; onClos
         first
       />
       <Balances asOf={through} currency={currency} />
-      <Unrecorded through={through} />
+      <UnrecordedBanners through={through} />
       <Text c="dimmed">{t('ledgerPage.closing.drawerHint', { firstOpen: formatDay(addDays(through, 1)) })}</Text>
     </FormDrawer>
   );

@@ -15,7 +15,7 @@ import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { toast } from '../../ui/toast';
 
-function WithoutTaxCode({ through }: ThroughInput) {
+function WithoutTaxCodeBanner({ through }: ThroughInput) {
   const { data } = useQuery({
     queryKey: ['without-tax-code', through],
     queryFn: () => api.ledger.withoutTaxCode({ through }),
@@ -63,7 +63,7 @@ export function ExportDrawer({ latest, onClose }: { latest: LedgerExport | undef
         disabled={form.maybeSaved}
         first
       />
-      <WithoutTaxCode through={chosen} />
+      <WithoutTaxCodeBanner through={chosen} />
       <Text c="dimmed">{t('ledgerPage.exports.drawerHint')}</Text>
     </FormDrawer>
   );

@@ -2,8 +2,8 @@ import {
   confirmAccount,
   itemOf,
   refuse,
-  type AccountContext,
   type AccountResult,
+  type BankAccountContext,
   type ConfirmedAccounts,
   type Refusal,
   type SupplierAccount,
@@ -20,7 +20,7 @@ type Decision = 'confirmed' | 'refused' | 'removed';
 
 async function contextsOf(administration: Administration, supplierIds: string[]) {
   const histories = await accountHistories(administration.services.db, supplierIds);
-  return (supplierId: string): AccountContext => ({
+  return (supplierId: string): BankAccountContext => ({
     actor: actorOf(administration),
     now: administration.company.now,
     latest: histories.get(supplierId)?.at(-1),
@@ -45,7 +45,7 @@ export async function decideOne(
   administration: Administration,
   supplierId: string,
   decision: Decision,
-  rule: (context: AccountContext) => AccountResult | Refusal,
+  rule: (context: BankAccountContext) => AccountResult | Refusal,
 ): Promise<SupplierAccount> {
   const contextOf = await contextsOf(administration, [supplierId]);
   const result = accepted(rule(contextOf(supplierId)));

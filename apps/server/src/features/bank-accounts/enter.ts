@@ -17,7 +17,7 @@ import { formerAddresses } from './former-addresses';
 import { staffMails, supplierMails, type AccountNews } from './mails';
 import { accountHistories, saveAccounts } from './store';
 
-type Entry = SupplierAccountInput & { supplierId: string };
+type AccountToEnter = SupplierAccountInput & { supplierId: string };
 
 /** The server's own command names nobody, so whoever ran it could go on to confirm the account. */
 export function actorOf({ actor }: EditContext): Person {
@@ -26,7 +26,7 @@ export function actorOf({ actor }: EditContext): Person {
 }
 
 /** Enters accounts, from the form or from a file. It never confirms one. */
-export const accountEditor: OpenListEditor<SupplierAccount, Entry> = (context) => {
+export const accountEditor: OpenListEditor<SupplierAccount, AccountToEnter> = (context) => {
   const { services, company } = context;
   const actor = actorOf(context);
   const suppliers = new Map<string, Supplier>();

@@ -13,7 +13,7 @@ import { loadPeople } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { msg } from '../../platform/messages';
-import { countOf, waitingGroups, waitsInOneOf, type WaitingGroup } from './waiting';
+import { countOf, waitingAccountGroups, waitsInOneOf, type WaitingGroup } from './waiting';
 
 const MOST_LINES = 10;
 
@@ -51,7 +51,7 @@ async function linesOf(db: Database, company: CompanySnapshot, group: WaitingGro
 /** Gives each person's part of the daily mail on accounts that wait. */
 export async function unconfirmedAccounts(db: Database, company: CompanySnapshot) {
   const groups: (WaitingGroup & { readers: Person[]; lines: ReminderLine[] })[] = [];
-  for (const group of await waitingGroups(db))
+  for (const group of await waitingAccountGroups(db))
     groups.push({ ...group, readers: readersOf(group, company), lines: await linesOf(db, company, group) });
 
   return (person: Person): ReminderSection[] => {

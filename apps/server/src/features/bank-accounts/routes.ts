@@ -8,7 +8,7 @@ import { administer } from '../administration/administer';
 import { confirmMany, decideOne } from './decide';
 import { enterOne } from './enter';
 import { listAccounts } from './list';
-import { accountsOfSupplier, accountView } from './views';
+import { accountView, supplierAccountViews } from './views';
 import { accountSummary } from './waiting';
 
 export function bankAccountRoutes(app: Http, services: Services): void {
@@ -37,7 +37,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
         services,
         caller,
         (work) => confirmMany(work, body.accountIds, translatorFor(caller)),
-        core.checkConfirmsAccounts,
+        core.checkMayConfirmBankAccounts,
       ),
   );
 
@@ -46,7 +46,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
     { schema: { params: ById, response: { 200: core.SupplierAccounts } } },
     ({ caller, params }) => {
       enforce(core.checkMayRead(caller.person, core.BANK_ACCOUNT_ROLES));
-      return accountsOfSupplier(db, caller, params.id);
+      return supplierAccountViews(db, caller, params.id);
     },
   );
 
@@ -54,7 +54,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
     '/suppliers/:id/bank-account',
     { schema: { ...onSupplier, body: core.SupplierAccountInput } },
     ({ caller, params, body }) =>
-      administer(services, caller, (work) => enterOne(work, params.id, body), core.checkEntersAccounts).then(
+      administer(services, caller, (work) => enterOne(work, params.id, body), core.checkMayEnterBankAccounts).then(
         (account) => accountView(db, caller, account),
       ),
   );
@@ -67,7 +67,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
         services,
         caller,
         (work) => decideOne(work, params.id, 'removed', (context) => core.removeAccount(context, query.accountId)),
-        core.checkEntersAccounts,
+        core.checkMayEnterBankAccounts,
       );
       return reply.code(204).send();
     },
@@ -81,7 +81,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
         services,
         caller,
         (work) => decideOne(work, params.id, 'confirmed', (context) => core.confirmAccount(context, body)),
-        core.checkConfirmsAccounts,
+        core.checkMayConfirmBankAccounts,
       ).then((account) => accountView(db, caller, account)),
   );
 
@@ -93,7 +93,7 @@ export function bankAccountRoutes(app: Http, services: Services): void {
         services,
         caller,
         (work) => decideOne(work, params.id, 'refused', (context) => core.refuseAccount(context, body)),
-        core.checkConfirmsAccounts,
+        core.checkMayConfirmBankAccounts,
       ).then((account) => accountView(db, caller, account)),
   );
 }

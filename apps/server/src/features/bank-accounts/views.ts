@@ -90,7 +90,11 @@ export async function accountViews(
 export const accountView = async (db: Database, caller: Caller, account: SupplierAccount) =>
   only(await accountViews(db, caller, [account]));
 
-export async function accountsOfSupplier(db: Database, caller: Caller, supplierId: string): Promise<SupplierAccounts> {
+export async function supplierAccountViews(
+  db: Database,
+  caller: Caller,
+  supplierId: string,
+): Promise<SupplierAccounts> {
   found((await loadSuppliers(db, [supplierId]))[0]);
   const history = (await accountHistories(db, [supplierId])).get(supplierId) ?? [];
   const views = await accountViews(db, caller, history.slice(-MAX_EARLIER).reverse());

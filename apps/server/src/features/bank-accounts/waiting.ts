@@ -1,6 +1,6 @@
 import {
   BANK_ACCOUNT_ROLES,
-  checkConfirmsAccounts,
+  checkMayConfirmBankAccounts,
   confirmersOf,
   mayConfirmAccount,
   mayRead,
@@ -19,7 +19,7 @@ import { bit } from '../../platform/database/tables';
 
 export type WaitingGroup = EnteredBy & { count: number };
 
-const countWaiting = prepared((query) =>
+const countWaitingAccounts = prepared((query) =>
   query
     .selectFrom('supplierAccounts')
     .select(['enteredByIds', 'enteredByAdministrator', sql<number>`count(*)`.as('count')])
@@ -27,8 +27,8 @@ const countWaiting = prepared((query) =>
     .groupBy(['enteredByIds', 'enteredByAdministrator']),
 );
 
-export const waitingGroups = async (db: Database): Promise<WaitingGroup[]> =>
-  (await countWaiting(db)).map((row) => ({ ...toEnteredBy(row), count: row.count }));
+export const waitingAccountGroups = async (db: Database): Promise<WaitingGroup[]> =>
+  (await countWaitingAccounts(db)).map((row) => ({ ...toEnteredBy(row), count: row.count }));
 
 export const countOf = (groups: readonly WaitingGroup[]) => sumBy(groups, ({ count }) => count);
 
@@ -41,12 +41,12 @@ export function waitsInOneOf(groups: readonly EnteredBy[]): Expression<SqlBool> 
 }
 
 export async function groupsToConfirm(db: Database, { person }: Caller): Promise<WaitingGroup[]> {
-  if (checkConfirmsAccounts(person)) return [];
-  return (await waitingGroups(db)).filter((group) => mayConfirmAccount(person, group));
+  if (checkMayConfirmBankAccounts(person)) return [];
+  return (await waitingAccountGroups(db)).filter((group) => mayConfirmAccount(person, group));
 }
 
 export async function accountSummary(db: Database, { person, company }: Caller): Promise<BankAccountSummary> {
-  const groups = await waitingGroups(db);
+  const groups = await waitingAccountGroups(db);
   const mine = groups.filter((group) => mayConfirmAccount(person, group));
   const seen = mayRead(person, BANK_ACCOUNT_ROLES) ? groups : mine;
   const any = await db.query.selectFrom('supplierAccounts').select('id').limit(1).executeTakeFirst();

@@ -17,15 +17,15 @@ import type { Services } from '../../purchases/services';
 import { paymentsOfTransfers, sendRemittanceAdvice } from '../remittance/remittance-advice';
 import { settleTransfers } from './settle-transfers';
 import { writeWithBank } from './transactions';
-import { readFile } from './views';
+import { readBankFile } from './views';
 
 /** What finance says has become of a file's transfers. It throws a refusal. */
-type Report = (file: BankFile, caller: Caller) => { outcomes: TransferOutcome[]; comment?: string | null };
+type OutcomeReport = (file: BankFile, caller: Caller) => { outcomes: TransferOutcome[]; comment?: string | null };
 
 const stillAtBank = ({ transfers }: BankFile) => transfers.filter(({ status }) => status === 'sent');
 
 export const confirming =
-  (input: ConfirmBankFileInput): Report =>
+  (input: ConfirmBankFileInput): OutcomeReport =>
   (file, { company }) => {
     enforce(checkFileIsOpen(file) ?? checkConfirmation(input, file, company.today));
     const failed = new Set(input.failed);
@@ -37,7 +37,7 @@ export const confirming =
   };
 
 export const cancelling =
-  ({ comment }: CommentInput): Report =>
+  ({ comment }: CommentInput): OutcomeReport =>
   (file) => {
     enforce(checkFileIsOpen(file) ?? checkCancellation(comment, file));
     return {
@@ -47,7 +47,7 @@ export const cancelling =
   };
 
 export const returning =
-  (endToEndId: string, { comment, neverPaid }: ReturnTransferInput): Report =>
+  (endToEndId: string, { comment, neverPaid }: ReturnTransferInput): OutcomeReport =>
   ({ transfers }) => {
     const { status } = found(transfers.find((transfer) => transfer.endToEndId === endToEndId));
     enforce(status === 'paid' ? checkReturnReason(comment) : refuse('transfer_not_paid'));
@@ -55,15 +55,21 @@ export const returning =
   };
 
 /** Records it, unless the call repeats an earlier one, and gives the file. */
-export async function recordOutcomes(services: Services, signedIn: Caller, id: string, once: Once, report: Report) {
+export async function recordOutcomes(
+  services: Services,
+  signedIn: Caller,
+  id: string,
+  once: Once,
+  report: OutcomeReport,
+) {
   const { db } = services;
   await writeWithBank(services, signedIn, async (caller) => {
-    const file = await readFile(db, caller, id);
+    const file = await readBankFile(db, caller, id);
     if (await claimKey(db, caller, once, id)) return;
     const { outcomes, comment } = report(file, caller);
     const changed = await settleTransfers(services, caller, outcomes);
     await sendRemittanceAdvice(services, caller, await paymentsOfTransfers(db, changed));
     if (comment) await db.query.updateTable('bankFiles').set({ comment }).where('id', '=', id).execute();
   });
-  return readFile(db, signedIn, id);
+  return readBankFile(db, signedIn, id);
 }

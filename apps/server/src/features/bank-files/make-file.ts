@@ -15,7 +15,7 @@ import { newMessageId } from './own-ids';
 import { writePain001 } from './pain-001';
 import { planFile, type FilePlan } from './plan-file';
 import { writeWithBank } from './transactions';
-import { readFile } from './views';
+import { readBankFile } from './views';
 
 const insertFile = insertInto('bankFiles');
 const insertTransfer = insertInto('bankTransfers');
@@ -89,5 +89,5 @@ export async function makeFile(services: Services, signedIn: Caller, input: Bank
     await storeFile(services, caller, { id, executeOn: input.executeOn }, plan);
     return id;
   });
-  return readFile(db, signedIn, madeId);
+  return readBankFile(db, signedIn, madeId);
 }

@@ -22,7 +22,7 @@ import { isNewAccount, paymentReferences, refundsDue, voidedPaidInvoices } from 
 import { uncheckedSince } from './restore-check';
 import { remittanceText, sepaAddress, sepaText } from './sepa-text';
 import { loadApproved } from './transactions';
-import { wordedFor, type LeftOut } from './views';
+import { wordedFor, type LeftOutRequest } from './views';
 
 type PlannedInvoice = InvoiceToTransfer & { request: RequestWithActor };
 
@@ -52,7 +52,7 @@ async function chooseInvoices(db: Database, caller: Caller, { executeOn, payment
   }
 
   const invoices: PlannedInvoice[] = [];
-  const refused: LeftOut[] = [];
+  const refused: LeftOutRequest[] = [];
   for (const payment of payments) {
     const chosen = choose(payment);
     const { requestId } = payment;

@@ -14,7 +14,7 @@ import { sendByHandList, sendPain001 } from './download';
 import { makeFile } from './make-file';
 import { previewFile } from './plan-file';
 import { recordBankCheck, uncheckedSince } from './restore-check';
-import { listFiles, readFile, selectFiles } from './views';
+import { listBankFiles, readBankFile, selectBankFiles } from './views';
 
 const readers = readableBy(core.BANK_FILE_READERS);
 const finance = onlyIf(core.checkMayUseBank);
@@ -23,7 +23,7 @@ async function bankStatus(db: Database, { company }: Caller): Promise<core.BankS
   const hasAccount = ownAccountOf(company) !== null;
   return {
     hasAccount,
-    inUse: hasAccount || (await selectFiles(db).limit(1).execute()).length > 0,
+    inUse: hasAccount || (await selectBankFiles(db).limit(1).execute()).length > 0,
     uncheckedSince: await uncheckedSince(db),
   };
 }
@@ -64,11 +64,11 @@ export function bankFileRoutes(app: Http, services: Services): void {
       onRequest: readers,
       schema: { querystring: core.PageQuery, response: { 200: core.pageOf(core.BankFileSummary) } },
     },
-    ({ query }) => listFiles(db, query),
+    ({ query }) => listBankFiles(db, query),
   );
 
   app.get('/bank-files/:id', { onRequest: readers, schema: { params: ById, response } }, ({ caller, params }) =>
-    readFile(db, caller, params.id),
+    readBankFile(db, caller, params.id),
   );
 
   app.get('/bank-files/:id/pain.001.xml', { onRequest: readers, schema: { params: ById } }, ({ params }, reply) =>
@@ -79,7 +79,7 @@ export function bankFileRoutes(app: Http, services: Services): void {
     app.get(
       `/bank-files/:id/by-hand.${format}`,
       { onRequest: readers, schema: { params: ById } },
-      async ({ caller, params }, reply) => sendByHandList(reply, format, await readFile(db, caller, params.id)),
+      async ({ caller, params }, reply) => sendByHandList(reply, format, await readBankFile(db, caller, params.id)),
     );
 
   app.post(

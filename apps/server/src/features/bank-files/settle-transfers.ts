@@ -33,7 +33,7 @@ async function updateFile(db: Database, { person, company }: Caller, id: string)
 
 /**
  * Inside `writeWithBank`: records what has become of transfers, in this order. A paid one records its payments, and any
- * other opens its invoices again. An outcome that is no news, or names no transfer, changes nothing. Gives the transfers
+ * other opens its invoices again. An outcome that cannot follow a transfer's status, or names no transfer, changes nothing. Gives the transfers
  * that changed, as they were after each outcome.
  */
 export async function settleTransfers(

@@ -19,22 +19,22 @@ import { found } from '../../platform/http/refused';
 import { translatorFor, type Reader } from '../../platform/messages';
 import { refundsDue } from './look-up';
 
-type FileRow = Omit<Row<'bankFiles'>, 'xml' | 'refused'>;
+type BankFileRow = Omit<Row<'bankFiles'>, 'xml' | 'refused'>;
 
 /** A request that was left out of a file. Its reason is worded for whoever reads it. */
-export type LeftOut = Omit<BankFile['refused'][number], 'detail'> & { message: Message };
+export type LeftOutRequest = Omit<BankFile['refused'][number], 'detail'> & { message: Message };
 
-export const wordedFor = (reader: Reader, refused: readonly LeftOut[]): BankFile['refused'] =>
+export const wordedFor = (reader: Reader, refused: readonly LeftOutRequest[]): BankFile['refused'] =>
   refused.map(({ message, ...request }) => ({ ...request, detail: translatorFor(reader)(message) }));
 
-export const selectFiles = ({ query }: Database) =>
+export const selectBankFiles = ({ query }: Database) =>
   query
     .selectFrom('bankFiles')
     .select(['id', 'messageId', 'status', 'iban', 'executeOn', 'madeOn', 'madeBy'])
     .select(['downloadedAt', 'closedAt', 'closedBy', 'comment']);
 
 function toSummary(
-  { downloadedAt, closedAt, ...file }: FileRow,
+  { downloadedAt, closedAt, ...file }: BankFileRow,
   transfers: readonly Pick<Row<'bankTransfers'>, 'amount' | 'currency' | 'byHand'>[],
 ): BankFileSummary {
   const byHandCount = transfers.filter(({ byHand }) => byHand).length;
@@ -48,7 +48,7 @@ function toSummary(
   };
 }
 
-export async function summarise(db: Database, files: readonly FileRow[]): Promise<BankFileSummary[]> {
+export async function summariseBankFiles(db: Database, files: readonly BankFileRow[]): Promise<BankFileSummary[]> {
   if (files.length === 0) return [];
   const ids = files.map(({ id }) => id);
   const transfers = await db.query
@@ -61,12 +61,12 @@ export async function summarise(db: Database, files: readonly FileRow[]): Promis
 }
 
 /** The newest come first. */
-export async function listFiles(db: Database, page: PageQuery): Promise<Page<BankFileSummary>> {
+export async function listBankFiles(db: Database, page: PageQuery): Promise<Page<BankFileSummary>> {
   const before = readCursor(page, z.uuid());
-  const newest = selectFiles(db)
+  const newest = selectBankFiles(db)
     .orderBy('id', 'desc')
     .limit(page.limit + 1);
-  const files = await summarise(db, await (before ? newest.where('id', '<', before) : newest).execute());
+  const files = await summariseBankFiles(db, await (before ? newest.where('id', '<', before) : newest).execute());
   return toPage(
     files,
     page,
@@ -92,8 +92,10 @@ async function readItems({ query }: Database, fileId: string) {
   return groupBy(items, ({ endToEndId }) => endToEndId);
 }
 
-export async function readFile(db: Database, reader: Reader, id: string): Promise<BankFile> {
-  const { refused, ...file } = found(await selectFiles(db).select('refused').where('id', '=', id).executeTakeFirst());
+export async function readBankFile(db: Database, reader: Reader, id: string): Promise<BankFile> {
+  const { refused, ...file } = found(
+    await selectBankFiles(db).select('refused').where('id', '=', id).executeTakeFirst(),
+  );
   const rows = await db.query
     .selectFrom('bankTransfers')
     .innerJoin('suppliers', 'suppliers.id', 'supplierId')
@@ -132,6 +134,6 @@ export async function readFile(db: Database, reader: Reader, id: string): Promis
     ...toSummary(file, rows),
     iban: file.iban,
     transfers,
-    refused: wordedFor(reader, JSON.parse(refused) as LeftOut[]),
+    refused: wordedFor(reader, JSON.parse(refused) as LeftOutRequest[]),
   };
 }

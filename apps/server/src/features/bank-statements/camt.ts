@@ -5,8 +5,8 @@ import type { PathTable } from '../invoice-reading/xml/path-table';
 
 const AMOUNT: PathTable<StatedAmount> = { value: '.', currency: '@Ccy' };
 const AMOUNT_INSIDE = { value: 'Amt', currency: 'Amt@Ccy' };
-const dayIn = (element: string) => [`${element}/Dt`, `${element}/DtTm`];
-const nameOf = (party: string) => [`RltdPties/${party}/Nm`, `RltdPties/${party}/Pty/Nm`];
+const dayPaths = (element: string) => [`${element}/Dt`, `${element}/DtTm`];
+const namePaths = (party: string) => [`RltdPties/${party}/Nm`, `RltdPties/${party}/Pty/Nm`];
 const textsAt = (...each: string[]) => ({ each, fields: { text: '.' } });
 
 const MOVEMENT = {
@@ -29,9 +29,9 @@ const DETAIL: PathTable<StatedDetail> = {
   messageId: 'Refs/MsgId',
   batchId: 'Refs/PmtInfId',
   mandateId: 'Refs/MndtId',
-  creditor: nameOf('Cdtr'),
+  creditor: namePaths('Cdtr'),
   creditorIban: 'RltdPties/CdtrAcct/Id/IBAN',
-  debtor: nameOf('Dbtr'),
+  debtor: namePaths('Dbtr'),
   debtorIban: 'RltdPties/DbtrAcct/Id/IBAN',
   texts: textsAt(
     'RmtInf/Ustrd',
@@ -48,8 +48,8 @@ const ENTRY: PathTable<StatedEntry> = {
   bankReference: 'AcctSvcrRef',
   status: ['Sts', 'Sts/Cd'],
   reversal: 'RvslInd',
-  bookedOn: dayIn('BookgDt'),
-  valueOn: dayIn('ValDt'),
+  bookedOn: dayPaths('BookgDt'),
+  valueOn: dayPaths('ValDt'),
   texts: textsAt('AddtlNtryInf'),
   batches: { each: 'NtryDtls/Btch', fields: { messageId: 'MsgId', batchId: 'PmtInfId', count: 'NbOfTxs' } },
   details: { each: 'NtryDtls/TxDtls', fields: DETAIL },

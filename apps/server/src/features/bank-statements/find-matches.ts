@@ -5,7 +5,7 @@ import { invoicesToMatch, knownTransfers, paymentsToMatch, withInvoices } from '
 
 interface Input {
   bookings: Booking[];
-  /** The transfers that the statement's other bookings are. */
+  /** The transfers that the statement's other bookings have already proved. */
   debitedIds: string[];
 }
 

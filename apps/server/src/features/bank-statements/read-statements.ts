@@ -40,7 +40,7 @@ const RULES: XmlRules = {
   },
 };
 
-function readXml(bytes: Buffer): Statement[] {
+function statementsInXml(bytes: Buffer): Statement[] {
   if (bytes.length === 0) throw new Unreadable(msg('invoiceFile.empty'));
   if (!isXml(bytes)) throw new Unreadable(msg('statementFile.otherType'));
   const stated = collect(bytes, RULES, () => TREE);
@@ -58,7 +58,7 @@ export async function readStatements(file: NamedFile): Promise<ReadStatements> {
   const leftOut: ReadStatements['leftOut'] = [];
   let transactions = 0;
   for (const { name, unpack } of files) {
-    const read = await unpack().then(readXml).catch(problemOf);
+    const read = await unpack().then(statementsInXml).catch(problemOf);
     if ('problem' in read) leftOut.push({ name, ...read });
     else
       for (const statement of read) {

@@ -1,7 +1,7 @@
 import {
   countsOn,
   isClosed,
-  isPayment,
+  isMoneyPaid,
   statementWarnings,
   sumBy,
   toAmount,
@@ -36,13 +36,13 @@ async function warningsAbout(db: Database, caller: Caller, { statements, leftOut
 
 function closedMonthWarning(caller: Caller, bookings: readonly Booking[]) {
   const { closedThrough } = caller.company;
-  const late = bookings.find((booking) => isPayment(booking) && isClosed(booking.bookedOn, closedThrough));
+  const late = bookings.find((booking) => isMoneyPaid(booking) && isClosed(booking.bookedOn, closedThrough));
   if (!late) return [];
   const firstOpen = countsOn(late.bookedOn, closedThrough);
   return [{ code: 'closed_month', message: translatorFor(caller)('statement.closedMonth', { firstOpen }) }];
 }
 
-/** Records all that a statement proves, and then looks for what its other bookings may be. */
+/** Records all that a statement proves, and then suggests matches for its other bookings. */
 export async function recordStatement(
   services: Services,
   caller: Caller,
@@ -52,24 +52,24 @@ export async function recordStatement(
   const { db, workers, secretKey } = services;
   const { bookings } = read;
   const t = translatorFor(caller);
-  const news = await recordTransfers(services, caller, bookings, dryRun);
+  const changes = await recordTransfers(services, caller, bookings, dryRun);
   const paid = await withInvoices(
     db,
-    news.paid.map(({ transfer }) => transfer),
+    changes.paid.map(({ transfer }) => transfer),
   );
 
   const others = bookings.filter(
-    (booking) => booking.booked && !news.matched.has(booking) && !news.doubted.has(booking),
+    (booking) => booking.booked && !changes.matched.has(booking) && !changes.doubted.has(booking),
   );
   const found =
     others.length > 0
-      ? await workers.run(findMatches, { bookings: others, debitedIds: news.debitedIds })
+      ? await workers.run(findMatches, { bookings: others, debitedIds: changes.debitedIds })
       : { recorded: [], suggested: [] };
   const recorded = new Set(found.recorded.map((index) => others[index]));
   const matches = found.suggested.flatMap(({ index, ...match }) =>
     others[index] ? { ...match, booking: others[index] } : [],
   );
-  const newPayments = [...news.paid, ...matches].map(({ booking }) => booking);
+  const newPayments = [...changes.paid, ...matches].map(({ booking }) => booking);
   return {
     debits: bookings
       .filter(({ booked, direction }) => booked && direction === 'out')
@@ -77,15 +77,15 @@ export async function recordStatement(
         ...toAmount(booking.amount),
         bookedOn: booking.bookedOn,
         endToEndId: booking.endToEndId,
-        matched: news.matched.has(booking) || recorded.has(booking),
+        matched: changes.matched.has(booking) || recorded.has(booking),
       })),
     paid: {
       invoices: sumBy(paid, ({ invoices }) => invoices.length),
       totals: totalsPerCurrency(paid.map(({ amount }) => amount)),
     },
-    returned: news.returned.map((each) => ({ ...each, reason: returnReason(t, each) })),
-    doubts: news.doubts.map((doubt) => ({ ...doubt, message: t(doubt.message) })),
-    alerts: news.alerts.map((alert) => ({ code: alert.kind, message: alertText(t, alert) })),
+    returned: changes.returned.map((each) => ({ ...each, reason: returnReason(t, each) })),
+    doubts: changes.doubts.map((doubt) => ({ ...doubt, message: t(doubt.message) })),
+    alerts: changes.alerts.map((alert) => ({ code: alert.kind, message: alertText(t, alert) })),
     suggestions: toSuggestions(secretKey, matches, others),
     warnings: [...(await warningsAbout(db, caller, read)), ...closedMonthWarning(caller, newPayments)],
   };

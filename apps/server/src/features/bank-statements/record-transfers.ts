@@ -2,7 +2,7 @@ import { setImmediate as otherCalls } from 'node:timers/promises';
 import {
   daysToSearch,
   groupBy,
-  isReturn,
+  isMoneyReturned,
   ownIdFinder,
   paymentDay,
   provePayments,
@@ -26,15 +26,19 @@ import { knownTransfers, withInvoices } from './look-up';
 import { returnReason, tellOfReturns, transfersRecordedAgain, type ReturnedTransfer } from './returned-money';
 
 /** What a statement changes in the bank files. */
-type News = Omit<Proof, 'returned'> & { returned: ReturnedTransfer[] };
+type StatementChanges = Omit<Proof, 'returned'> & { returned: ReturnedTransfer[] };
 
 /** Other writes wait for each transaction, so a large statement takes several. */
 const TRANSFERS_AT_ONCE = 8;
 
-async function newsIn(db: Database, ours: readonly Booking[], prefix: string): Promise<News> {
+async function changesIn(db: Database, ours: readonly Booking[], prefix: string): Promise<StatementChanges> {
   const idsOf = ownIdFinder(prefix);
   const messageIds = ours.flatMap((booking) => idsOf(booking).messageIds);
-  const proof = provePayments(ours, await knownTransfers(db, messageIds, daysToSearch(ours.filter(isReturn))), prefix);
+  const proof = provePayments(
+    ours,
+    await knownTransfers(db, messageIds, daysToSearch(ours.filter(isMoneyReturned))),
+    prefix,
+  );
   const cameBack = await withInvoices(
     db,
     proof.returned.map(({ transfer }) => transfer),
@@ -61,8 +65,11 @@ async function newsIn(db: Database, ours: readonly Booking[], prefix: string): P
   };
 }
 
-/** A supplier's transfers stay together, so that it gets one remittance advice. An alert goes with all that it is about. */
-function nextToPay({ paid, alerts }: News): ProvenTransfer[] {
+/**
+ * A supplier's transfers stay together, so that it gets one remittance advice. With an alert, all go at once, so that
+ * it is raised with its payments.
+ */
+function nextToPay({ paid, alerts }: StatementChanges): ProvenTransfer[] {
   if (alerts.length > 0) return paid;
   const next: ProvenTransfer[] = [];
   for (const ofSupplier of groupBy(paid, ({ transfer }) => transfer.supplier.id).values())
@@ -70,19 +77,19 @@ function nextToPay({ paid, alerts }: News): ProvenTransfer[] {
   return next;
 }
 
-async function noteFirstDebits(db: Database, { firstDebits }: News): Promise<void> {
+async function noteFirstDebits(db: Database, { firstDebits }: StatementChanges): Promise<void> {
   for (const [debitedOn, ofDay] of groupBy(firstDebits, (each) => each.debitedOn))
     for (const ids of batchesOf(ofDay.map(({ endToEndId }) => endToEndId)))
       await db.query.updateTable('bankTransfers').set({ debitedOn }).where('endToEndId', 'in', ids).execute();
 }
 
 /** Inside `writeWithBank`. Gives the transfers that it has marked as paid. */
-async function recordSome(services: Services, caller: Caller, news: News): Promise<ProvenTransfer[]> {
+async function recordSome(services: Services, caller: Caller, changes: StatementChanges): Promise<ProvenTransfer[]> {
   const { company } = caller;
-  const paid = nextToPay(news);
+  const paid = nextToPay(changes);
   // Returns come first, so that the payments are not judged as if that money were still gone.
   const changed = await settleTransfers(services, caller, [
-    ...news.returned.map((each): TransferOutcome => ({
+    ...changes.returned.map((each): TransferOutcome => ({
       endToEndId: each.endToEndId,
       status: 'returned',
       comment: returnReason(translatorFor(company), each),
@@ -93,9 +100,9 @@ async function recordSome(services: Services, caller: Caller, news: News): Promi
       paidOn: paymentDay(booking.bookedOn, company.today),
     })),
   ]);
-  await noteFirstDebits(services.db, news);
-  await raiseAlerts(services, caller, news.alerts);
-  tellOfReturns(services, caller, news.returned);
+  await noteFirstDebits(services.db, changes);
+  await raiseAlerts(services, caller, changes.alerts);
+  tellOfReturns(services, caller, changes.returned);
   await sendRemittanceAdvice(services, caller, await paymentsOfTransfers(services.db, changed));
   return paid;
 }
@@ -122,26 +129,26 @@ export async function recordTransfers(
   signedIn: Caller,
   bookings: readonly Booking[],
   dryRun: boolean,
-): Promise<News> {
+): Promise<StatementChanges> {
   const { db } = services;
   const prefix = await ownIdPrefix(db);
   const idsOf = ownIdFinder(prefix);
-  const ours = bookings.filter((booking) => isReturn(booking) || idsOf(booking).messageIds.length > 0);
-  if (dryRun || ours.length === 0) return newsIn(db, ours, prefix);
+  const ours = bookings.filter((booking) => isMoneyReturned(booking) || idsOf(booking).messageIds.length > 0);
+  if (dryRun || ours.length === 0) return changesIn(db, ours, prefix);
 
-  const done: Pick<News, 'paid' | 'returned' | 'alerts'> = { paid: [], returned: [], alerts: [] };
-  let left: News | undefined;
+  const done: Pick<StatementChanges, 'paid' | 'returned' | 'alerts'> = { paid: [], returned: [], alerts: [] };
+  let left: StatementChanges | undefined;
   for (;;) {
-    const { news, paid } = await writeWithBank(services, signedIn, async (caller) => {
-      const now = left && (await areAsProven(db, nextToPay(left))) ? left : await newsIn(db, ours, prefix);
-      return { news: now, paid: await recordSome(services, caller, now) };
+    const { changes, paid } = await writeWithBank(services, signedIn, async (caller) => {
+      const now = left && (await areAsProven(db, nextToPay(left))) ? left : await changesIn(db, ours, prefix);
+      return { changes: now, paid: await recordSome(services, caller, now) };
     });
     done.paid.push(...paid);
-    done.returned.push(...news.returned);
-    done.alerts.push(...news.alerts);
-    if (paid.length === news.paid.length) return { ...news, ...done };
-    const unpaid = news.paid.filter((each) => !paid.includes(each));
-    left = { ...news, paid: unpaid, returned: [], alerts: [], firstDebits: [] };
+    done.returned.push(...changes.returned);
+    done.alerts.push(...changes.alerts);
+    if (paid.length === changes.paid.length) return { ...changes, ...done };
+    const unpaid = changes.paid.filter((each) => !paid.includes(each));
+    left = { ...changes, paid: unpaid, returned: [], alerts: [], firstDebits: [] };
     await otherCalls();
   }
 }

@@ -6,13 +6,13 @@ import type { Mail } from '../../platform/mail/mail-types';
 import { translatorFor, type Translator } from '../../platform/messages';
 import type { WriteServices } from '../../purchases/services';
 
-export type Return = Pick<Booking, 'bookedOn' | 'reversal'> & { recordedAgain?: boolean };
+export type ReturnDetails = Pick<Booking, 'bookedOn' | 'reversal'> & { recordedAgain?: boolean };
 
-export type ReturnedTransfer = Omit<BankStatementResult['returned'][number], 'reason'> & Return;
+export type ReturnedTransfer = Omit<BankStatementResult['returned'][number], 'reason'> & ReturnDetails;
 
 const EXPLAINED = ['AC01', 'AC04', 'AC06'] as const;
 
-function bankReason(t: Translator, { bookedOn, reversal }: Return): string {
+function bankReason(t: Translator, { bookedOn, reversal }: ReturnDetails): string {
   const code = EXPLAINED.find((each) => each === reversal?.code);
   const reason = code ? t(`returnedMoney.code.${code}`) : (reversal?.text ?? reversal?.code);
   return reason
@@ -20,7 +20,7 @@ function bankReason(t: Translator, { bookedOn, reversal }: Return): string {
     : t('returnedMoney.plain', { bookedOn });
 }
 
-export const returnReason = (t: Translator, back: Return): string =>
+export const returnReason = (t: Translator, back: ReturnDetails): string =>
   back.recordedAgain ? `${bankReason(t, back)} ${t('returnedMoney.recordedAgain')}` : bankReason(t, back);
 
 /**

@@ -16,7 +16,10 @@ import { Refused } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
 import { sign } from '../../platform/secrets';
 
-/** A suggestion may be about a stranger's entry, so it is not stored. It travels in its token, which the server signs. */
+/**
+ * A suggestion may quote an unrelated entry, such as a salary, so it is not stored. It travels in its token, which the
+ * server signs.
+ */
 export interface Suggested extends Pick<Booking, 'collected' | 'reversal'> {
   marks: BookingMarks;
   /** How many of the statement's bookings have these very marks. */

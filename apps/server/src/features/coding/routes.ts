@@ -20,7 +20,7 @@ interface Schemas<Input> {
   change: z.ZodType<Partial<Input> & { version?: number }>;
 }
 
-function readBy({ person, company }: Caller): core.CodingLists {
+function listsReadBy({ person, company }: Caller): core.CodingLists {
   enforce(core.checkMayRead(person, core.CODING_ROLES));
   return company;
 }
@@ -39,11 +39,11 @@ export function codingRoutes(app: Http, services: Services): void {
     const response = { 200: item };
     const listing = { querystring: core.CodingListQuery, response: { 200: core.countedPageOf(item) } };
     app.get(path, { schema: listing }, ({ caller, query }) => {
-      readBy(caller);
+      listsReadBy(caller);
       return list.page(db, query);
     });
     app.get(`${path}/:id`, { schema: { params: ById, response } }, ({ caller, params }): core.LedgerAccount =>
-      found(list.stored(readBy(caller)).get(params.id)),
+      found(list.stored(listsReadBy(caller)).get(params.id)),
     );
     app.post(path, { schema: { headers: IdempotencyHeader, body: input, response } }, (call) =>
       changeBy<core.LedgerAccount>(call.caller, (administration) =>
@@ -72,7 +72,7 @@ export function codingRoutes(app: Http, services: Services): void {
   listRoutes('/tax-codes', TAX_CODES, { item: core.TaxCode, input: core.TaxCodeInput, change: core.TaxCodeChange });
 
   app.get('/coding-choices', { schema: { response: { 200: core.CodingChoices } } }, ({ caller }) => {
-    const { ledgerAccounts, taxCodes } = readBy(caller);
+    const { ledgerAccounts, taxCodes } = listsReadBy(caller);
     return { ledgerAccounts: [...ledgerAccounts.values()], taxCodes: [...taxCodes.values()] };
   });
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, invalid, refuse, type AddInvoicesQuery, type RefusalCode } from '@countersign/core';
+import { DAY, HOUR, refuse, type AddInvoicesQuery, type RefusalCode } from '@countersign/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';

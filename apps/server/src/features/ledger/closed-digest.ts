@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { groupBy } from '@countersign/core';
 import type { Row } from '../../platform/database/tables';
 
-/** Carries a closing's digest on over more of its requests. Both lists are in the order of their keys. */
+/** Extends a closing's digest with the next batch of its requests. Both lists are in the order of their keys. */
 export function digestAfter(digest: string, requests: Row<'closedRequests'>[], balances: Row<'closedBalances'>[]) {
   const balancesOf = groupBy(balances, ({ requestSeq }) => requestSeq);
   return requests.reduce((before, { requestSeq, supplierId, supplierName, currency, rate, description }) => {

@@ -15,7 +15,7 @@ import { describeRequests } from '../reports/request-list';
 import { digestAfter } from './closed-digest';
 import { mayLack, nextRequests, notePosted, postEntries, type BatchedRequest } from './post-entries';
 
-type Closing = Row<'closings'>;
+type ClosingRow = Row<'closings'>;
 
 /** Closing through the same day again does nothing, so a call whose answer was lost can be repeated. */
 export async function beginClosing(db: Database, { person, company }: Caller, through: Day): Promise<void> {
@@ -28,7 +28,12 @@ export async function beginClosing(db: Database, { person, company }: Caller, th
 }
 
 /** Stores what the month-end reports show of these requests, and gives the closing's digest with them. */
-async function storeBalances(db: Database, company: CompanySnapshot, closing: Closing, batch: BatchedRequest[]) {
+async function storeClosedBalances(
+  db: Database,
+  company: CompanySnapshot,
+  closing: ClosingRow,
+  batch: BatchedRequest[],
+) {
   const { through } = closing;
   if (batch.length === 0) return closing.digest;
   const seqs = batch.map(({ seq }) => seq);
@@ -42,7 +47,7 @@ async function storeBalances(db: Database, company: CompanySnapshot, closing: Cl
   );
   if (balances.length === 0) return closing.digest;
 
-  // They were in finance when they began it, and it must be finished whatever has become of them.
+  // The closing must finish even if the person who began it has since left finance.
   const person = { ...(await loadPerson(db, closing.closedById)), active: true, roles: ['finance' as const] };
   const query = [...new Set(balances.map(({ requestSeq }) => requestSeq))];
   const described = await describeRequests(db, { person, company, language: company.language, query });
@@ -55,7 +60,7 @@ async function storeBalances(db: Database, company: CompanySnapshot, closing: Cl
   return digestAfter(closing.digest, requests, balances);
 }
 
-function finish(services: WriteServices, { through, closedById, digest }: Closing): Promise<void> {
+function finish(services: WriteServices, { through, closedById, digest }: ClosingRow): Promise<void> {
   const { db } = services;
   return administer(services, null, async ({ company }) => {
     await db.query.updateTable('company').set({ closedThrough: through }).execute();
@@ -73,7 +78,7 @@ function finish(services: WriteServices, { through, closedById, digest }: Closin
  * Closes the next batch of requests. Each one's balances and postings are fixed together, so an entry that is recorded
  * meanwhile is either in both, or late for both.
  */
-export async function continueClosing(services: WriteServices, closing: Closing): Promise<void> {
+export async function continueClosing(services: WriteServices, closing: ClosingRow): Promise<void> {
   const { db } = services;
   const { through } = closing;
   const company = await currentSnapshot(services);
@@ -87,7 +92,7 @@ export async function continueClosing(services: WriteServices, closing: Closing)
     db,
     posted.map((request) => ({ ...request, exported: false })),
   );
-  const digest = await storeBalances(db, company, closing, requests);
+  const digest = await storeClosedBalances(db, company, closing, requests);
   await db.query.updateTable('closings').set({ reachedSeq, digest }).where('through', '=', through).execute();
   if (reachedSeq === null) await finish(services, { ...closing, digest });
 }

@@ -40,7 +40,7 @@ interface Sources {
   documentsOf: Awaited<ReturnType<typeof readInvoiceDocuments>>;
 }
 
-/** Puts into words those of a request's postings up to a day that no export has had. */
+/** Makes journal entries of a request's postings up to a day, leaving out those that were exported before. */
 function newEntries(request: PostedRequest, earlier: Row<'journalEntries'>[], through: Day, sources: Sources) {
   const { company, documentsOf } = sources;
   const { posted, invoices, payments } = request;
@@ -86,7 +86,7 @@ async function writeJournal(
   return added.map(({ entry }) => entry);
 }
 
-async function nextNumber(db: Database): Promise<number> {
+async function nextExportNumber(db: Database): Promise<number> {
   const highest = db.query.selectFrom('ledgerExports').select((eb) => eb.fn.max('number').as('number'));
   return ((await highest.executeTakeFirstOrThrow()).number ?? 0) + 1;
 }
@@ -108,7 +108,7 @@ export async function continueExport(services: WriteServices, made: Row<'ledgerE
 
   const entries = made.entries + added.length;
   const documents = made.documents + sumBy(added, (entry) => entry.documents.length);
-  const number = reachedSeq === null && entries > 0 ? await nextNumber(db) : null;
+  const number = reachedSeq === null && entries > 0 ? await nextExportNumber(db) : null;
   await db.query
     .updateTable('ledgerExports')
     .set({ reachedSeq, entries, documents, number })

@@ -41,5 +41,5 @@ export async function readInvoiceDocuments(db: Database, seqs: number[]) {
   };
 }
 
-/** Without one, a point in the supplier's name would be taken for the start of it. */
+/** Every file gets an extension, or else a dot in the supplier's name would seem to start one. */
 const extensionOf = (name: string) => /^\.\w{1,8}$/.exec(extname(name))?.[0] ?? '.bin';

@@ -3,12 +3,12 @@ import type { Database } from '../../platform/database/database';
 import type { Column, Table } from '../documents/send-table';
 import { entriesIn, type DatedEntry } from './read-exports';
 
-interface Row extends JournalRow {
+interface RowWithEntry extends JournalRow {
   entry: DatedEntry;
 }
 
 /** A ledger's import goes by these names, so they are the same in every language. Add new ones only at the end. */
-const COLUMNS: Column<Row>[] = [
+const COLUMNS: Column<RowWithEntry>[] = [
   { header: 'date', type: 'date', value: ({ entry }) => entry.postedOn },
   { header: 'document', width: 18, value: ({ entry }) => entry.document },
   { header: 'text', width: 56, value: ({ entry }) => entry.text },
@@ -32,10 +32,10 @@ const COLUMNS: Column<Row>[] = [
   { header: 'files', width: 56, value: ({ entry }) => entry.documents.map(({ path }) => path).join(' | ') },
 ];
 
-async function* rowsIn(db: Database, exportId: string): AsyncGenerator<Row> {
+async function* rowsIn(db: Database, exportId: string): AsyncGenerator<RowWithEntry> {
   for await (const entry of entriesIn(db, exportId)) for (const row of entry.rows) yield { ...row, entry };
 }
 
-export function journalTable(db: Database, { id, number, through }: LedgerExport): Table<Row> {
+export function journalTable(db: Database, { id, number, through }: LedgerExport): Table<RowWithEntry> {
   return { name: ['journal', number, through].filter(Boolean).join('_'), columns: COLUMNS, rows: rowsIn(db, id) };
 }

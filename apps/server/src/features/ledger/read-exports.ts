@@ -14,9 +14,9 @@ const finishedExports = (db: Database) =>
     .select(['ledgerExports.id', 'number', 'through', 'entries', 'documents', 'madeAt', 'madeById', 'users.name'])
     .where('reachedSeq', 'is', null);
 
-type Found = Awaited<ReturnType<ReturnType<typeof finishedExports>['executeTakeFirstOrThrow']>>;
+type ExportRow = Awaited<ReturnType<ReturnType<typeof finishedExports>['executeTakeFirstOrThrow']>>;
 
-function toExport({ madeAt, madeById, name, ...row }: Found): LedgerExport {
+function toExport({ madeAt, madeById, name, ...row }: ExportRow): LedgerExport {
   return { ...row, madeBy: { id: madeById, name }, madeAt: toTimestamp(madeAt) };
 }
 

@@ -99,6 +99,6 @@ export function ledgerRoutes(app: Http, services: Services): void {
     '/fixed-accounts',
     { schema: { body: core.FixedAccountsChange, response: { 200: core.FixedAccounts } } },
     ({ caller, body }) =>
-      administer(services, caller, (each) => changeFixedAccounts(each, body), core.checkMayEnterAccounts),
+      administer(services, caller, (each) => changeFixedAccounts(each, body), core.checkMayEnterFixedAccounts),
   );
 }

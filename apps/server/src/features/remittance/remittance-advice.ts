@@ -15,7 +15,7 @@ import { translatorFor } from '../../platform/messages';
 import type { WriteServices } from '../../purchases/services';
 import { readPurchases } from '../../purchases/store/load-many';
 
-type Supplier = ReturnType<typeof supplierOf>;
+type Payee = ReturnType<typeof supplierOf>;
 
 export interface PaymentKey {
   requestSeq: number;
@@ -40,7 +40,7 @@ export async function paymentsOfTransfers(
   return payments;
 }
 
-function adviceMail({ person, company }: Caller, supplier: Supplier, email: string, lines: RemittanceLine[]): Mail {
+function adviceMail({ person, company }: Caller, supplier: Payee, email: string, lines: RemittanceLine[]): Mail {
   const t = translatorFor(supplier, company);
   const amounts = totalsPerCurrency(lines.map(({ amount }) => amount)).map((amount) => t.money(amount));
   return {
@@ -71,7 +71,7 @@ export async function sendRemittanceAdvice(
 ) {
   if (!caller.company.remittanceAdvice || !mailer) return;
   const bySeq = groupBy(payments, ({ requestSeq }) => requestSeq);
-  const paid: { supplier: Supplier; line: RemittanceLine }[] = [];
+  const paid: { supplier: Payee; line: RemittanceLine }[] = [];
   for (const seqs of batchesOf([...bySeq.keys()].sort((one, other) => one - other))) {
     const rows = await db.query.selectFrom('requests').selectAll().where('seq', 'in', seqs).orderBy('seq').execute();
     for (const { load } of await readPurchases(db, rows, caller.company)) {

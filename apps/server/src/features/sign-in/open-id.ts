@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { OidcSettings } from '../../platform/installation/platform';
 import { msg } from '../../platform/messages';
 import { isSafeAddress } from '../../platform/safe-address';
-import { WordedError, wordingOf } from '../../platform/stored-messages';
+import { failureWording, WordedError } from '../../platform/stored-messages';
 import type { ProviderIdentity } from './provider-accounts';
 import type { Proofs } from './provider-proofs';
 
@@ -124,5 +124,5 @@ export function explain(failure: unknown): Message {
   if (root instanceof Error && root.name === 'TimeoutError')
     return msg('signIn.provider.timedOut', { seconds: TIME_LIMIT_SECONDS });
   const unreached = failure instanceof TypeError && root !== failure;
-  return msg(unreached ? 'signIn.provider.unreachable' : 'signIn.provider.badAnswer', { reason: wordingOf(root) });
+  return msg(unreached ? 'signIn.provider.unreachable' : 'signIn.provider.badAnswer', { reason: failureWording(root) });
 }

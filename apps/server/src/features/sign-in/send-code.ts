@@ -4,7 +4,7 @@ import type { Row } from '../../platform/database/tables';
 import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mail-types';
 import { translatorFor, type Reader } from '../../platform/messages';
-import { wordingOf } from '../../platform/stored-messages';
+import { failureWording } from '../../platform/stored-messages';
 import type { Services } from '../../purchases/services';
 import { CODE_MINUTES, type CodeChannel } from './codes';
 import { noteHealth } from './method-health';
@@ -44,7 +44,7 @@ const codeText = (issued: IssuedCode) =>
 /** Says whether the gateway took it, and notes that for administrators. */
 export async function sendText(services: Services, phone: string, text: string): Promise<boolean> {
   if (!services.texter) return false;
-  const problem = await services.texter.send(phone, text).then(() => null, wordingOf);
+  const problem = await services.texter.send(phone, text).then(() => null, failureWording);
   await noteHealth(services, 'sms', problem);
   return problem === null;
 }

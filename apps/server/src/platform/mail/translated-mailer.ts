@@ -1,15 +1,15 @@
 import type { Message } from '@countersign/messages';
 import { t } from '../english';
-import { inOneLine, inOneLineEach } from '../stored-messages';
+import { shortLine, withShortLines } from '../stored-messages';
 import type { Mailer, MailFailureReport, SmtpSettings } from './mail-types';
 
 type OpenQueue = (settings: SmtpSettings, report: MailFailureReport<Message>) => Mailer<Message>;
 
-export const failureText = (reason: Message) => inOneLine(t(reason));
+export const failureText = (reason: Message) => shortLine(t(reason));
 
 function inWords(reason: Message) {
   const isOurs = reason.code !== 'general.verbatim';
-  return { reason: failureText(reason), ...(isOurs && { wording: inOneLineEach(reason) }) };
+  return { reason: failureText(reason), ...(isOurs && { wording: withShortLines(reason) }) };
 }
 
 /** Opens a mail queue, and puts the reasons for its failures into English. */
