@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { approvedPurchase, BEA, FAY } from '../../../../test/support/approved-purchase';
-import { total } from '../collections';
+import { sumOf } from '../collections';
 import { money } from '../money/money';
 import { ownFigures } from '../reports/figures';
 import { codingRowsOf, codingsOf } from './invoice-coding';
@@ -176,9 +176,9 @@ test('parts always add up, and each is within a minor unit of its share', () => 
   for (const whole of [1, -1, 100, -99_999_999_999_999])
     for (const weights of [[1], [1, 1, 1], [476, -107], [0, 3, 0, 7], Array(50).fill(3)]) {
       const parts = spread(whole, weights);
-      expect(total(parts)).toBe(whole);
+      expect(sumOf(parts)).toBe(whole);
       for (const [at, part] of parts.entries())
-        expect(Math.abs(part - (whole * weights[at]) / total(weights))).toBeLessThanOrEqual(1);
+        expect(Math.abs(part - (whole * weights[at]) / sumOf(weights))).toBeLessThanOrEqual(1);
     }
 });
 
