@@ -195,6 +195,17 @@ test('a transfer that was confirmed by mistake is recorded, with an alert, if th
   expect([await findingsIn(services), (await rebuild(services)).repaired]).toEqual([[], 0]);
 });
 
+test('the key that returned one transfer is refused for another', async () => {
+  const { finance, invoiced, from, send, confirm } = await startBanking();
+  const requests = [await invoiced(), await invoiced(await from('Alder GmbH', { iban: ibanOf(2) }))];
+  const { id, transfers } = await confirm(await send(...requests));
+  const once = { key: randomUUID() };
+  const markReturned = ({ endToEndId }) => outcome(finance.bankFiles.markReturned(id, endToEndId, BECAUSE, once));
+  expect(await markReturned(transfers[0])).toBe('ok');
+  expect(await markReturned(transfers[0])).toBe('ok');
+  expect(await markReturned(transfers[1])).toContain('idempotency_key_reused');
+});
+
 test('the administrators hear of an unconfirmed file once nobody is left in finance', async () => {
   const company = await startBanking();
   await company.send(await company.invoiced());

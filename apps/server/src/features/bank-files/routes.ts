@@ -102,7 +102,9 @@ export function bankFileRoutes(app: Http, services: Services): void {
       onRequest: finance,
       schema: { ...onOne, params: ById.extend({ endToEndId: z.string() }), body: core.ReturnTransferInput },
     },
-    ({ caller, params: { id, endToEndId }, headers, body }) =>
-      recordOutcomes(services, caller, id, onceOf(headers, `${id}/return`), returning(endToEndId, body)),
+    ({ caller, params: { id, endToEndId }, headers, body }) => {
+      const once = onceOf(headers, `${id}/transfers/${encodeURIComponent(endToEndId)}/return`);
+      return recordOutcomes(services, caller, id, once, returning(endToEndId, body));
+    },
   );
 }
