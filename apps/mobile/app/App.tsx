@@ -2,8 +2,6 @@ import type { Me } from '@countersign/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useLayoutEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/components/sign-in/SignInScreen';
 import { OverlayHost } from '@/components/ui/Overlay';
@@ -15,6 +13,8 @@ import { useConnectionWatch } from '@/context/online';
 import { ServicesContext, type Services } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
 import { useFontsReady } from '@/device/fonts';
+import { GestureRoot } from '@/device/GestureRoot';
+import { KeyboardProvider } from '@/device/keyboard';
 import { hideSplash } from '@/device/splash';
 import { proposedServer } from '@/environment/server-address';
 import { useLanguage } from '@/i18n';
@@ -33,7 +33,7 @@ import { Screens } from './Screens';
 export function App(services: Services) {
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <SafeAreaProvider>
           <KeyboardProvider>
             <AccountProvider>
@@ -45,7 +45,7 @@ export function App(services: Services) {
             </AccountProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ServicesContext>
   );
 }

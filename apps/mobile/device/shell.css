@@ -40,6 +40,18 @@ textarea {
   max-width: 100%;
 }
 
+@keyframes pulsing {
+  to {
+    opacity: 0.45;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .pulsing {
+    animation: pulsing 800ms alternate infinite;
+  }
+}
+
 /* Paper's ripple then shows at once. It sets its transitions on each element. */
 @media (prefers-reduced-motion: reduce) {
   [role],

@@ -150,3 +150,10 @@ export interface CellTextProps {
   oneLine?: boolean;
   children: string;
 }
+
+/** How far a view lies below its place. */
+export interface Drop {
+  style: object;
+  pullTo: (points: number) => void;
+  rise: () => void;
+}

@@ -1,15 +1,16 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme as PaperTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PAPER, type MD3Theme as PaperTheme } from 'react-native-paper';
 import { FONT_FAMILY } from '@/device/shell';
 import type { Theme } from './theme';
 
+/** Sets every colour that the app lets Paper draw. Importing `MD3DarkTheme` would bundle all of Paper's components. */
 export function paperTheme({ mode, colours }: Theme): PaperTheme {
-  const base = mode === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
-    fonts: FONT_FAMILY ? configureFonts({ config: { fontFamily: FONT_FAMILY } }) : base.fonts,
+    ...PAPER,
+    dark: mode === 'dark',
+    fonts: FONT_FAMILY ? configureFonts({ config: { fontFamily: FONT_FAMILY } }) : PAPER.fonts,
     colors: {
-      ...base.colors,
+      ...PAPER.colors,
       primary: colours.ink,
       background: colours.page,
       surface: colours.card,

@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import ContentLoader, { Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/context/theme';
+import { Pulsing } from '@/device/motion';
 
 /** Left, top, width and height. */
 export type SkeletonShape = [number | `${number}%`, number, number | `${number}%`, number];
@@ -30,22 +30,14 @@ export function SkeletonShapes({ shapes }: { shapes: SkeletonShape[] }) {
 }
 
 // In a browser the loader's own shimmer runs in script, and lists draw no further rows while it does.
-const PULSE = {
-  animationName: { to: { opacity: 0.45 } },
-  animationDuration: '800ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} satisfies CSSAnimationProperties;
-
 export function Skeleton({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const reducedMotion = useReducedMotion();
   return (
-    <Animated.View style={!reducedMotion && PULSE}>
+    <Pulsing>
       <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
         {children}
       </View>
-    </Animated.View>
+    </Pulsing>
   );
 }
 

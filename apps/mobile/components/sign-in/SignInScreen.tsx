@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { TextField } from '@/components/form/TextField';
@@ -18,6 +17,7 @@ import { Heading, Note, Text } from '@/components/ui/Text';
 import { useAccount } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { fixedServerAddress } from '@/device/fixed-server';
+import { KeyboardAwareScrollView } from '@/device/keyboard';
 import { useInstallation } from '@/queries/company';
 import { messageOf } from '@/queries/failures';
 

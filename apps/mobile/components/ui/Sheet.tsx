@@ -1,12 +1,12 @@
-import { MOTION_MS } from '@countersign/design';
 import { t } from 'i18next';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/context/layout';
 import { TAKES_NO_FOCUS } from '@/device/focus';
+import { KeyboardAvoidingView } from '@/device/keyboard';
+import { MovingView, useDrop } from '@/device/motion';
+import type { Drop } from '@/device/types';
 import { IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -28,16 +28,12 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-const rise = (drop: SharedValue<number>) => drop.set(withTiming(0, { duration: MOTION_MS }));
-
 /** Open for as long as it is rendered. */
 export function Sheet({ title, text, titleIcon, footer, tall, step, onClose, children }: SheetProps) {
   const { roomy, stacked } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const pressBackdrop = useGuardedPress(onClose);
-  const drop = useSharedValue(48);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => rise(drop), [drop]);
+  const drop = useDrop(48);
 
   const heading = (
     <View className="flex-row items-center gap-3 pb-1">
@@ -62,7 +58,7 @@ export function Sheet({ title, text, titleIcon, footer, tall, step, onClose, chi
         onResponderRelease={pressBackdrop}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.container, roomy && styles.centred, { marginTop: top }]}>
-        <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>
+        <MovingView style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, drop.style]}>
           <View
             tabIndex={-1}
             className={`shrink grow bg-card web:outline-none ${roomy ? 'rounded-sheet pt-5' : 'rounded-t-sheet'}`}
@@ -84,7 +80,7 @@ export function Sheet({ title, text, titleIcon, footer, tall, step, onClose, chi
             )}
             {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
           </View>
-        </Animated.View>
+        </MovingView>
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -93,7 +89,7 @@ export function Sheet({ title, text, titleIcon, footer, tall, step, onClose, chi
 const PULL_TO_CLOSE = 64;
 
 /** Pulling it down closes the sheet, which springs back meanwhile, because closing may ask a question first. */
-function Handle({ drop, onClose }: { drop: SharedValue<number>; onClose: () => void }) {
+function Handle({ drop, onClose }: { drop: Drop; onClose: () => void }) {
   const grabbedAt = useRef(0);
   const pulled = ({ nativeEvent }: GestureResponderEvent) => Math.max(0, nativeEvent.pageY - grabbedAt.current);
   return (
@@ -104,10 +100,10 @@ function Handle({ drop, onClose }: { drop: SharedValue<number>; onClose: () => v
       onResponderGrant={({ nativeEvent }) => {
         grabbedAt.current = nativeEvent.pageY;
       }}
-      onResponderMove={(event) => drop.set(pulled(event))}
-      onResponderTerminate={() => rise(drop)}
+      onResponderMove={(event) => drop.pullTo(pulled(event))}
+      onResponderTerminate={drop.rise}
       onResponderRelease={(event) => {
-        rise(drop);
+        drop.rise();
         if (pulled(event) > PULL_TO_CLOSE) onClose();
       }}
     >
@@ -118,7 +114,7 @@ function Handle({ drop, onClose }: { drop: SharedValue<number>; onClose: () => v
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', paddingTop: 24, pointerEvents: 'box-none' },
-  centred: { justifyContent: 'center', paddingBottom: 24 },
+  centred: { justifyContent: 'center' },
   sheet: { flexShrink: 1, width: '100%' },
   dialog: { maxWidth: 520, alignSelf: 'center' },
   tall: { flexBasis: 640 },
