@@ -41,3 +41,31 @@ test('a double click that opens a sheet leaves it open, with the focus in its fi
   await app.button('Add line').dblclick();
   await expect(app.sheet.field('Description')).toBeFocused();
 });
+
+test('a sheet follows its handle, springs back from a short pull, and closes after a long one', async ({
+  company,
+  openApp,
+}) => {
+  const app = await openApp(company.requester, '/requests/new', { reducedMotion: 'no-preference' });
+  const { mouse } = app.page;
+  await app.press('Add line');
+  const title = app.sheet.locator.getByRole('heading');
+  // Hovering waits until the sheet has risen.
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+  const drop = () => expect.poll(async () => Math.round((await title.boundingBox()).y - y));
+
+  async function pull(points) {
+    const handle = y - 16;
+    await mouse.move(x, handle);
+    await mouse.down();
+    await mouse.move(x, handle + points);
+    await drop().toBe(points);
+    await mouse.up();
+  }
+
+  await pull(40);
+  await drop().toBe(0);
+  await pull(100);
+  await expect(app.sheet.locator).toHaveCount(0);
+});
