@@ -10,8 +10,9 @@ const FIRST_BACKUP = join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz'
 /** The migrations of release 0.1.0. */
 export const FIRST_MIGRATIONS = {
   ...Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8)),
-  // A restore fills the search tables. This migration makes those and changes no other.
+  // A restore fills the search tables. These migrations make those and change no other.
   '016-search': MIGRATIONS['016-search'],
+  '037-stopped-search': MIGRATIONS['037-stopped-search'],
 };
 
 /** A backup, by default that of release 0.1.0, as a release with these migrations restores it. */

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { fileForm } from '../../../../../test/support/sample-files';
 import { APPROVE, ids, listed, RETURN, startStory } from '../../../../../test/support/stories';
 import { search } from '../../platform/database/migrations/016-search';
-import { stoppedSearch } from '../../platform/database/migrations/035-shards-and-search';
+import { stoppedSearch } from '../../platform/database/migrations/037-stopped-search';
 import { schemaTools } from '../../platform/database/migrations/tools';
 import { indexRequest } from './search-index';
 

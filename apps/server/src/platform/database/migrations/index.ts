@@ -32,8 +32,9 @@ import { bankStatements } from './031-bank-statements';
 import { coding } from './032-coding';
 import { ledger } from './033-ledger';
 import { languages } from './034-languages';
-import { shardsAndSearch } from './035-shards-and-search';
+import { countShards } from './035-count-shards';
 import { debitDays } from './036-debit-days';
+import { stoppedSearch } from './037-stopped-search';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -71,6 +72,7 @@ export const MIGRATIONS: Migrations = {
   '032-coding': coding,
   '033-ledger': ledger,
   '034-languages': languages,
-  '035-shards-and-search': shardsAndSearch,
+  '035-count-shards': countShards,
   '036-debit-days': debitDays,
+  '037-stopped-search': stoppedSearch,
 };

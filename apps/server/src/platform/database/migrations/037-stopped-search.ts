@@ -7,25 +7,6 @@ interface Stored {
   requestSearchTexts: { seq: number; text: string };
 }
 
-const countShards: Migration = async ({ rebuildTable }) => {
-  await rebuildTable(
-    'taskTallies',
-    {
-      columns: { queue: 'text', stage: 'text', excludedId: 'text', shard: 'number', role: 'text?', requests: 'number' },
-      key: ['queue', 'excludedId', 'stage', 'shard'],
-    },
-    { shard: '0' },
-  );
-  await rebuildTable(
-    'inboxes',
-    {
-      columns: { userId: 'text -> users.id', shard: 'number', unread: 'number', readUpTo: 'number' },
-      key: ['userId', 'shard'],
-    },
-    { shard: '0' },
-  );
-};
-
 export const stoppedSearch: Migration = async ({ searchTools, convert }) => {
   await searchTools.createIndex('requestSearchStoppedIndex');
   await convert<Stored>(async (db) => {
@@ -45,8 +26,4 @@ export const stoppedSearch: Migration = async ({ searchTools, convert }) => {
       );
     }
   });
-};
-
-export const shardsAndSearch: Migration = async (tools) => {
-  for (const migrate of [countShards, stoppedSearch]) await migrate(tools);
 };
