@@ -3,9 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import { containsWords } from '../../platform/database/dialects/dialect';
 import { bit } from '../../platform/database/tables';
-import { readCursor, toPage } from '../../platform/http/paging';
-
-const text = z.string().refine((key) => !key.includes('\0'));
+import { readCursor, sortText, toPage } from '../../platform/http/paging';
 
 /** A value, never null, by which a list is sorted ahead of its usual order. */
 export interface Ranking {
@@ -14,7 +12,7 @@ export interface Ranking {
 }
 
 /** The column holds folded text, since the databases know the case of ASCII letters only. */
-export const byText = (column: `${string}SortKey`): Ranking => ({ value: sql.ref(column), shape: text });
+export const byText = (column: `${string}SortKey`): Ranking => ({ value: sql.ref(column), shape: sortText });
 
 export const byNumber = (value: RawBuilder<unknown>): Ranking => ({
   value: sql`cast(coalesce(${value}, -1) as double precision)`,
@@ -42,7 +40,7 @@ export async function sortedPage<
   const keys = [...(ranking ? [ranking.value] : []), sql.ref('sortKey'), sql.ref('id')];
   const after = readCursor<unknown[]>(
     query,
-    ranking ? z.tuple([ranking.shape, text, field.id()]) : z.tuple([text, field.id()]),
+    ranking ? z.tuple([ranking.shape, sortText, field.id()]) : z.tuple([sortText, field.id()]),
   );
 
   let some = keys.reduce((sorted, key) => sorted.orderBy(key, query.order ?? 'asc'), matching).limit(query.limit + 1);

@@ -9,16 +9,16 @@ import {
   type SupplierAccountView,
 } from '@countersign/core';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { toSupplierAccount } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { containsWords } from '../../platform/database/dialects/dialect';
-import { readCursor, toPage } from '../../platform/http/paging';
+import { readCursor, sortText, toPage } from '../../platform/http/paging';
 import { accountViews } from './views';
 import { groupsToConfirm, waitsInOneOf } from './waiting';
 
-const Position = z.tuple([z.string(), field.id()]);
+const Position = z.tuple([sortText, field.id()]);
 
 /** The accounts that wait or are confirmed, by their supplier's name. */
 async function accountPage(db: Database, caller: Caller, query: BankAccountQuery) {

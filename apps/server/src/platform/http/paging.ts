@@ -5,6 +5,9 @@ import { Refused } from './refused';
 
 export const sequence = z.int().min(0);
 
+/** PostgreSQL fails on text that holds a NUL. */
+export const sortText = z.string().refine((key) => !key.includes('\0'));
+
 /** Where the previous page ended. */
 export function readCursor<Position>(
   { cursor }: Pick<PageQuery, 'cursor'>,
